@@ -1,0 +1,7 @@
+import type { Config } from 'tailwindcss';
+
+export default {
+  darkMode: 'class',
+  content: ['./src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+} satisfies Config;
