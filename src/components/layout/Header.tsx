@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
+interface HeaderProps {
+  title?: string;
+  /** An `IconButton` at the right edge. */
+  action?: ReactNode;
+  /** Replaces `navigation.goBack`, for a screen with several steps. */
+  onBack?: () => void;
+}
+
+export function Header({ title, action, onBack }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View className="flex-row items-center gap-2 px-gutter pb-3 pt-2">
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? (() => navigation.goBack())} />
+      <View className="flex-1">
+        {title ? (
+          <Text variant="heading" numberOfLines={2} className="text-center">
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-touch">{action}</View>
+    </View>
+  );
+}

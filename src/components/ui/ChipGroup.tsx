@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Chip } from './Chip';
+
+interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  emoji?: string;
+  'aria-label'?: string;
+}
+
+interface ChipGroupProps<Value> {
+  /** Spoken by screen readers. Wrap the group in a `Field` for a visible label. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  selectedValues: readonly Value[];
+  /** Receives the value of the pressed chip, whether or not it is already selected. */
+  onSelect: (value: Value) => void;
+  mode?: 'radio' | 'checkbox';
+  /** `equal` also wraps under large text, where equal widths would split words. */
+  layout?: 'equal' | 'wrap';
+}
+
+export function ChipGroup<Value extends string | number>({
+  label,
+  options,
+  selectedValues,
+  onSelect,
+  mode = 'radio',
+  layout = 'equal',
+}: ChipGroupProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View role={mode === 'radio' ? 'radiogroup' : 'group'} aria-label={label} className="flex-row flex-wrap gap-2">
+      {options.map(({ value, ...chipProps }) => (
+        <Chip
+          key={value}
+          role={mode}
+          selected={selectedValues.includes(value)}
+          equalWidth={layout === 'equal' && fontScale <= 1}
+          onPress={() => onSelect(value)}
+          {...chipProps}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { childColors, mascotColors } from '@/theme/colors';
+
+import { ConfettiParticle } from './ConfettiParticle';
+
+const [pink, purple, blue] = childColors;
+const palette = [pink.value, mascotColors.largeLeaf, purple.value, mascotColors.coinRim, blue.value];
+const particleColors = Array.from({ length: 5 }, () => palette).flat();
+
+// The modular steps scatter adjacent particles without a random source.
+const particles = particleColors.map((color, index) => ({
+  color,
+  leftPercent: ((index + 0.5) / particleColors.length) * 100,
+  delayMs: (index * 137) % 400,
+  fallDistance: 140 + ((index * 67) % 160),
+  rotationDegrees: ((index * 251) % 720) - 360,
+}));
+
+/** Falls once from the top of its parent on mount. Change its `key` to replay it. */
+export function Confetti(): ReactElement | null {
+  const isMotionReduced = useReducedMotion();
+  if (isMotionReduced) return null;
+
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      {particles.map((particle) => (
+        <ConfettiParticle key={particle.leftPercent} {...particle} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Tone } from '@/theme/tones';
+
+import { Icon } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+/** `trailing` wraps onto its own line when it would leave the title less than this width. */
+const MIN_TITLE_WIDTH = 88;
+const ROW_CLASSES = 'min-h-control flex-row items-center gap-3 px-3.5 py-3';
+
+interface ListRowProps {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** May hold a control only when the row has neither `onPress` nor `aria-label`. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  disabled?: boolean;
+  /** Makes screen readers treat the row as one element with this label. */
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  titleTone,
+  subtitle,
+  leading,
+  trailing,
+  chevron = false,
+  onPress,
+  disabled,
+  'aria-label': ariaLabel,
+}: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+        <View className="shrink grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+          <Text variant="strong" tone={titleTone}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View className="max-w-full flex-row flex-wrap items-center gap-2">{trailing}</View> : null}
+      </View>
+      {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <PressableScale aria-label={ariaLabel} disabled={disabled} onPress={onPress} className={ROW_CLASSES}>
+        {content}
+      </PressableScale>
+    );
+  }
+
+  return (
+    <View
+      accessible={Boolean(ariaLabel)}
+      role={ariaLabel ? 'group' : undefined}
+      aria-label={ariaLabel}
+      className={ROW_CLASSES}
+    >
+      {content}
+    </View>
+  );
+}

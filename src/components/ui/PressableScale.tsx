@@ -1,0 +1,25 @@
+import { cx } from 'class-variance-authority';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
+  /** NativeWind drops a style function on phones, so only static styles are accepted. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control. It dims when pressed or disabled, and shrinks on press unless Reduce Motion is on. */
+export function PressableScale({
+  role = 'button',
+  disabled,
+  className,
+  ...pressableProps
+}: PressableScaleProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      className={cx('active:opacity-80 motion-safe:active:scale-pressed', disabled && 'opacity-40', className)}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { cx } from 'class-variance-authority';
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { Field, type FieldProps } from './Field';
+import { Text } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'children' | 'style'>, Omit<FieldProps, 'children'> {
+  prefix?: string;
+  suffix?: string;
+  /** `sheet` uses the field color, which stands out on a sheet or a card. */
+  variant?: 'screen' | 'sheet';
+  ref?: Ref<TextInput>;
+}
+
+function getBorderClass(hasError: boolean, isFocused: boolean): string {
+  if (hasError) return 'border-danger';
+  return isFocused ? 'border-primary-text' : 'border-border';
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  prefix,
+  suffix,
+  variant = 'screen',
+  multiline,
+  className,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useThemeColors();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} error={error} hint={hint} className={className}>
+      <View
+        className={cx(
+          'flex-row items-center gap-1.5 rounded-input border px-3.5',
+          variant === 'sheet' ? 'bg-field' : 'bg-card',
+          getBorderClass(Boolean(error), isFocused),
+        )}
+      >
+        {prefix ? (
+          <Text variant="strong" tone="muted">
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          multiline={multiline}
+          // An iOS decimal pad has no return key; "done" adds a toolbar that dismisses it.
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          textAlignVertical={multiline ? 'top' : 'center'}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.primaryText}
+          className={cx(
+            'min-w-0 flex-1 px-0 py-3 text-input text-foreground outline-none',
+            multiline ? 'min-h-20' : 'min-h-control',
+          )}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {suffix ? <Text tone="muted">{suffix}</Text> : null}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Calls `onPress` instead of navigating back for as long as the component is mounted. */
+export function useAndroidBackButton(onPress: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onPress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onPress]);
+}
