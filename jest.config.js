@@ -29,6 +29,7 @@ const sharedConfig = {
 
 const nativeConfig = {
   ...sharedConfig,
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/test/setup/nativeModules.ts'],
 };
 
@@ -43,7 +44,7 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/__tests__/**/*.test.ts', '<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/platform/'],
       transform: {
-        '\\.[jt]s$': [
+        '\\.(ts|js|mjs)$': [
           'babel-jest',
           {
             configFile: false,
