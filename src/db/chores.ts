@@ -1,0 +1,73 @@
+import type { Chore } from '@/domain/types';
+import type { Database } from '@/platform/types';
+
+import { insertRows, selectAllRows, selectNumber, selectRowById, type Table, updateRowById } from './sql';
+
+/** SQLite has no array or boolean type: the arrays are JSON text, and `archived` is 0 or 1. */
+interface ChoreRow extends Omit<Chore, 'assignees' | 'weekdays' | 'archived'> {
+  assignees: string;
+  weekdays: string;
+  archived: number;
+}
+
+const choresTable: Table<ChoreRow> = {
+  name: 'chores',
+  columns: [
+    'id',
+    'title',
+    'description',
+    'emoji',
+    'rewardCents',
+    'assignmentMode',
+    'assignees',
+    'startDate',
+    'recurrence',
+    'weekdays',
+    'maxClaims',
+    'archived',
+    'createdAt',
+  ],
+};
+
+function encodeChore(chore: Chore): ChoreRow {
+  return {
+    ...chore,
+    assignees: JSON.stringify(chore.assignees),
+    weekdays: JSON.stringify(chore.weekdays),
+    archived: Number(chore.archived),
+  };
+}
+
+function decodeChore(row: ChoreRow): Chore {
+  return {
+    ...row,
+    assignees: JSON.parse(row.assignees) as string[],
+    weekdays: JSON.parse(row.weekdays) as number[],
+    archived: row.archived === 1,
+  };
+}
+
+export function selectChore(database: Database, choreId: string): Chore {
+  return decodeChore(selectRowById(database, choresTable, choreId));
+}
+
+export function selectChores(database: Database): Chore[] {
+  return selectAllRows(database, choresTable).map(decodeChore);
+}
+
+export function selectUnassignedChores(database: Database): Chore[] {
+  const source = `SELECT * FROM chores WHERE NOT archived AND assignmentMode <> 'all' AND assignees = '[]'`;
+  return database.getAllSync<ChoreRow>(source, []).map(decodeChore);
+}
+
+export function countActiveChores(database: Database): number {
+  return selectNumber(database, 'SELECT COUNT(*) AS value FROM chores WHERE NOT archived', []);
+}
+
+export function insertChores(database: Database, chores: Chore[]): void {
+  insertRows(database, choresTable, chores.map(encodeChore));
+}
+
+export function updateChoreRow(database: Database, chore: Chore): void {
+  updateRowById(database, choresTable, chore.id, encodeChore(chore));
+}

@@ -1,0 +1,22 @@
+import type { Database } from '@/platform/types';
+
+import { MIGRATIONS } from './migrations';
+import { runTransaction, selectNumber } from './sql';
+
+/** Applies pending migrations and configures the connection. Throws without changing a database from a newer app. */
+export function prepareDatabase(database: Database): void {
+  const appliedCount = selectNumber(database, 'SELECT user_version AS value FROM pragma_user_version', []);
+  if (appliedCount > MIGRATIONS.length) {
+    throw new Error(`user_version ${appliedCount} exceeds the supported version ${MIGRATIONS.length}`);
+  }
+
+  // Foreign keys stay off while migrating, because rebuilding a table with them on cascades deletes to the ledger.
+  database.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = OFF');
+  MIGRATIONS.slice(appliedCount).forEach((migration, index) => {
+    runTransaction(database, () => {
+      database.execSync(migration);
+      database.execSync(`PRAGMA user_version = ${appliedCount + index + 1}`);
+    });
+  });
+  database.execSync('PRAGMA foreign_keys = ON');
+}
