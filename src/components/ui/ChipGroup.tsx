@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { CONTENT_MAX_WIDTH } from '@/theme/tokens';
+
 import { Chip } from './Chip';
+
+const MIN_EQUAL_LAYOUT_WIDTH = 320;
 
 interface ChipOption<Value> {
   value: Value;
@@ -30,7 +34,9 @@ export function ChipGroup<Value extends string | number>({
   mode = 'radio',
   layout = 'equal',
 }: ChipGroupProps<Value>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const hasEqualWidths =
+    layout === 'equal' && Math.min(windowWidth, CONTENT_MAX_WIDTH) / fontScale >= MIN_EQUAL_LAYOUT_WIDTH;
 
   return (
     <View role={mode === 'radio' ? 'radiogroup' : 'group'} aria-label={label} className="flex-row flex-wrap gap-2">
@@ -39,7 +45,7 @@ export function ChipGroup<Value extends string | number>({
           key={value}
           role={mode}
           selected={selectedValues.includes(value)}
-          equalWidth={layout === 'equal' && fontScale <= 1}
+          equalWidth={hasEqualWidths}
           onPress={() => onSelect(value)}
           {...chipProps}
         />

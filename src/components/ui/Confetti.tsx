@@ -14,8 +14,8 @@ const particleColors = Array.from({ length: 5 }, () => palette).flat();
 const particles = particleColors.map((color, index) => ({
   color,
   leftPercent: ((index + 0.5) / particleColors.length) * 100,
-  delayMs: (index * 137) % 400,
-  fallDistance: 140 + ((index * 67) % 160),
+  delayMs: (index * 173) % 400,
+  fallDistance: 70 + ((index * 97) % 250),
   rotationDegrees: ((index * 251) % 720) - 360,
 }));
 

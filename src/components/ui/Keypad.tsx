@@ -1,4 +1,4 @@
-import { cva } from 'class-variance-authority';
+import { cx } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -28,8 +28,6 @@ const keyLayouts = {
     compact: { keyStyle: { width: '31.5%', height: 44 }, rowGap: 6, columnGap: 0 },
   },
 } as const;
-
-const getRowClasses = cva('flex-row', { variants: { variant: { round: 'justify-center', wide: 'justify-between' } } });
 
 interface KeypadProps {
   variant: keyof typeof keyLayouts;
@@ -75,7 +73,11 @@ export function Keypad({ variant, onKeyPress, decimalSeparator, disabled }: Keyp
   return (
     <View className="self-stretch" style={{ rowGap }}>
       {keyRows.map((row) => (
-        <View key={row[0]} className={getRowClasses({ variant })} style={{ columnGap }}>
+        <View
+          key={row[0]}
+          className={cx('flex-row', variant === 'round' ? 'justify-center' : 'justify-between')}
+          style={{ columnGap }}
+        >
           {row.map(renderKey)}
         </View>
       ))}

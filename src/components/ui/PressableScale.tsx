@@ -1,6 +1,7 @@
 import { cx } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   /** NativeWind drops a style function on phones, so only static styles are accepted. */
@@ -14,11 +15,19 @@ export function PressableScale({
   className,
   ...pressableProps
 }: PressableScaleProps): ReactElement {
+  // NativeWind's motion-safe variant never matches on phones.
+  const isMotionReduced = useReducedMotion();
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      className={cx('active:opacity-80 motion-safe:active:scale-pressed', disabled && 'opacity-40', className)}
+      className={cx(
+        'active:opacity-80',
+        !isMotionReduced && 'active:scale-pressed',
+        disabled && 'opacity-40',
+        className,
+      )}
       {...pressableProps}
     />
   );

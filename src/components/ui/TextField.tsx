@@ -58,10 +58,9 @@ export function TextField({
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           textAlignVertical={multiline ? 'top' : 'center'}
-          placeholderTextColor={colors.muted}
           cursorColor={colors.primaryText}
           className={cx(
-            'min-w-0 flex-1 px-0 py-3 text-input text-foreground outline-none',
+            'min-w-0 flex-1 px-0 py-3 text-input text-foreground outline-none placeholder:text-muted',
             multiline ? 'min-h-20' : 'min-h-control',
           )}
           onFocus={(event) => {
