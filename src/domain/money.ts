@@ -19,9 +19,10 @@ const AMBIGUOUS_AMOUNT_PATTERN = /^\d+[.,]\d{3}$/;
 /** Converts the full-width and Arabic forms that localized keypads type, and no-break spaces, to ASCII. */
 function normalizeNumerals(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[\uFF01-\uFF5E\s]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace('\u066B', '.');
+    .replace('\u066B', '.')
+    .replace(/\u066C/g, ' ');
 }
 
 /** Returns `null` unless `text` is an unambiguous, non-negative amount with at most two decimals. */
