@@ -30,7 +30,7 @@ export function buildDayMarkers(occurrences: Occurrence[]): DayMarkers {
     const childIds = listInvolvedChildIds(occurrence);
     marker.choreCount += 1;
     marker.hasSharedChore ||= childIds.length === 0;
-    marker.childIds.push(...childIds.filter((childId) => !marker.childIds.includes(childId)));
+    marker.childIds = [...new Set([...marker.childIds, ...childIds])];
   }
   return markers;
 }
