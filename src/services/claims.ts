@@ -66,7 +66,9 @@ export function cancelClaim(context: ServiceContext, claimId: string, actor: Act
 export function markOccurrenceDone(context: ServiceContext, childId: string, occurrenceKey: OccurrenceKey): void {
   runLedgerTransaction(context, () => {
     const occurrence = getOccurrence(context, occurrenceKey);
-    const existingClaim = occurrence.claims.find((claim) => claim.childId === childId);
+    // A one-time chore also holds claims from other dates if it was moved or used to repeat.
+    const childClaims = occurrence.claims.filter((claim) => claim.childId === childId);
+    const existingClaim = childClaims.find((claim) => claim.occurrenceDate === occurrence.date) ?? childClaims[0];
     const claim = getClaim(context, existingClaim?.id ?? insertClaim(context, childId, occurrence));
 
     if (claim.state !== 'invoiced') {
