@@ -1,0 +1,37 @@
+import { selectFamilyTables } from '@/db/familyTables';
+import { validateLedger } from '@/domain/validation';
+
+import { addChild, addInvoice, createTestFamily } from '../../../test/builders';
+import { readBackupV1 } from '../../../test/fixtures/backupV1';
+import { importBackup } from '../backup';
+import { deleteChild } from '../children';
+import { getDashboard } from '../dashboard';
+import { listClaimableOccurrences } from '../occurrences';
+import { getReviewQueue } from '../review';
+
+describe('deleteChild', () => {
+  it('clears the invoice of an only assignee, flags the chore and offers it to nobody', async () => {
+    const { context } = await createTestFamily();
+    const childId = addChild(context);
+    const siblingId = addChild(context, { name: 'Leo' });
+    const { choreId } = addInvoice(context, childId, { assignmentMode: 'specific', assignees: [childId] });
+
+    deleteChild(context, childId);
+
+    expect(getReviewQueue(context).invoices).toEqual([]);
+    expect(getDashboard(context).unassignedChores).toMatchObject([{ id: choreId }]);
+    expect(listClaimableOccurrences(context, siblingId)).toEqual([]);
+  });
+
+  it("removes every reference to the child and keeps the siblings' rows", async () => {
+    const { context } = await createTestFamily();
+    importBackup(context, readBackupV1());
+
+    deleteChild(context, 'mia');
+
+    const tables = selectFamilyTables(context.database);
+    expect(JSON.stringify(tables)).not.toContain('"mia');
+    expect(tables.transactions).toMatchObject([{ id: 'yuki-1' }]);
+    expect(validateLedger(tables)).toEqual([]);
+  });
+});
