@@ -13,6 +13,8 @@ export default {
   darkMode: 'class',
   content: ['./src/**/*.{ts,tsx}'],
   presets: [nativewindPreset],
+  // React Native components need no CSS reset, and this one adds a placeholder color from outside the theme.
+  corePlugins: { preflight: false },
   theme: {
     colors: createTailwindColors(),
     extend: {
