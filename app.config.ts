@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.centling.family';
+const LIGHT_BACKGROUND_COLOR = '#F5F1EB';
+const DARK_BACKGROUND_COLOR = '#0A0A0F';
+
+/** Requested by the Android template and expo-file-system. The share sheet and the picker need none of them. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+export default function createAppConfig(): ExpoConfig {
+  // A development build needs INTERNET to load its bundle from Metro.
+  const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+  return {
+    name: 'Centling',
+    slug: 'centling',
+    version: '1.0.0',
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    updates: { enabled: false },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: '1',
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      // Expo otherwise registers the bundle identifier as a URL scheme.
+      infoPlist: { CFBundleURLTypes: [] },
+    },
+    android: {
+      package: APPLICATION_ID,
+      versionCode: 1,
+      allowBackup: false,
+      blockedPermissions: isDevelopmentBuild
+        ? UNUSED_PERMISSIONS
+        : [...UNUSED_PERMISSIONS, 'android.permission.INTERNET'],
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/monochrome-icon.png',
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+      },
+    },
+    plugins: [
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash-icon.png',
+          imageWidth: 160,
+          backgroundColor: LIGHT_BACKGROUND_COLOR,
+          dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND_COLOR },
+        },
+      ],
+    ],
+  };
+}
