@@ -1,0 +1,17 @@
+const DEFAULT_SEED = 20270104;
+
+function readIntegerVariable(name: string, defaultValue: number): number {
+  const text = process.env[name];
+  if (!text) return defaultValue;
+  if (!/^-?\d+$/.test(text)) throw new Error(`${name} is "${text}"; expected an integer`);
+  return Number(text);
+}
+
+/** Returns fast-check parameters. The environment variables RELIABILITY_RUNS and RELIABILITY_SEED override them. */
+export function getRunParameters(defaultRunCount: number) {
+  return {
+    numRuns: readIntegerVariable('RELIABILITY_RUNS', defaultRunCount),
+    seed: readIntegerVariable('RELIABILITY_SEED', DEFAULT_SEED),
+    includeErrorInReport: true,
+  };
+}
