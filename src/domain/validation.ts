@@ -1,4 +1,5 @@
 import { groupByKey, sumValues } from './collections';
+import { countDaysBetween } from './dates';
 import type { FamilyTables, Transaction } from './types';
 
 export interface Violation {
@@ -168,6 +169,13 @@ function checkAccrualDates({ family, children, transactions, snapshots }: Family
   ].flat();
 }
 
+/** Accrual settles allowance through the day after `lastAccrualDate`. A later date would stop it without a warning. */
+function checkAllowanceDates({ family, children }: FamilyTables): string[] {
+  return children
+    .filter(({ lastAllowanceDate }) => countDaysBetween(family.lastAccrualDate, lastAllowanceDate) > 1)
+    .map(({ id, lastAllowanceDate }) => `child ${id} has the unprocessed lastAllowanceDate ${lastAllowanceDate}`);
+}
+
 const INVARIANT_CHECKS: Record<string, InvariantCheck> = {
   unique_ids: checkUniqueIds,
   unique_keys: checkUniqueKeys,
@@ -180,6 +188,7 @@ const INVARIANT_CHECKS: Record<string, InvariantCheck> = {
   payments: checkPayments,
   purchases: checkPurchases,
   accrual_dates: checkAccrualDates,
+  allowance_dates: checkAllowanceDates,
 };
 
 /** Returns every violated invariant. A consistent ledger gives an empty list. */
