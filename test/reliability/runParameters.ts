@@ -1,5 +1,8 @@
 const DEFAULT_SEED = 20270104;
 
+/** Leaves time for a raised run count, and for shrinking a counterexample. */
+export const PROPERTY_TIMEOUT_MS = 3_600_000;
+
 function readIntegerVariable(name: string, defaultValue: number): number {
   const text = process.env[name];
   if (!text) return defaultValue;

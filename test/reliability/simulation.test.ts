@@ -16,10 +16,7 @@ import { GOAL_COMMANDS } from './commands/goals';
 import { LEDGER_COMMANDS } from './commands/ledger';
 import { formatDay, parseDay } from './model/calendar';
 import { createModel } from './model/state';
-import { getRunParameters } from './runParameters';
-
-const RUN_PARAMETERS = getRunParameters(25);
-const TIMEOUT_MS = 120_000 + RUN_PARAMETERS.numRuns * 5000;
+import { getRunParameters, PROPERTY_TIMEOUT_MS } from './runParameters';
 
 const COMMANDS = [
   CHILD_COMMANDS,
@@ -68,13 +65,13 @@ describe('random sequences of use cases, clock changes, restarts and backups', (
         );
       });
 
-      await fc.assert(property, RUN_PARAMETERS);
+      await fc.assert(property, getRunParameters(25));
 
       if (process.env.RELIABILITY_RUNS) console.info('Executed steps by label:', Object.fromEntries(coverage));
       // The property would also hold for sequences that never get far, so every outcome must have occurred.
       const expectedLabels = [...COMMANDS.map(({ name }) => name), ...REFUSAL_CODES, ...Object.keys(STATE_PREDICATES)];
       expect(expectedLabels.filter((label) => !coverage.has(label))).toEqual([]);
     },
-    TIMEOUT_MS,
+    PROPERTY_TIMEOUT_MS,
   );
 });

@@ -28,11 +28,9 @@ function selectClaimKey(model: Model, occurrenceSelector: Selector, childSelecto
   return occurrence && childId ? { ...occurrence, childId } : undefined;
 }
 
-/** A child can hold several claims on a chore that no longer repeats. No rule says which of them is marked done. */
+/** A chore that no longer repeats can keep several claims from other days. No rule says which is marked done. */
 function excludeAmbiguousKey(model: Model, key: ClaimKey | undefined): ClaimKey | undefined {
-  if (key === undefined) return undefined;
-  const childClaims = rules.listActiveClaims(model, key).filter((claim) => claim.childId === key.childId);
-  return childClaims.length > 1 ? undefined : key;
+  return key && rules.listReusableClaims(model, key).length <= 1 ? key : undefined;
 }
 
 export const CLAIM_COMMANDS = [

@@ -10,7 +10,7 @@ function isOpen(chore: ModelChore, day: EpochDay): boolean {
 }
 
 /** Returns the claims that count against an occurrence. A one-time chore counts them whatever their date. */
-export function listActiveClaims(model: Model, { choreId, day }: ClaimKey): ModelClaim[] {
+function listActiveClaims(model: Model, { choreId, day }: ClaimKey): ModelClaim[] {
   const chore = getRow(model.chores, choreId);
   const countsEveryDay = chore.recurrence === 'none' && isOpen(chore, day);
   return model.claims.filter(
@@ -65,9 +65,16 @@ export function cancelClaim(model: Model, claimId: string, actor: 'child' | 'par
   claim.state = 'cancelled';
 }
 
+/** Returns the child's claim for the day or, without one, those that a one-time chore keeps from other days. */
+export function listReusableClaims(model: Model, key: ClaimKey): ModelClaim[] {
+  const childClaims = listActiveClaims(model, key).filter((claim) => claim.childId === key.childId);
+  const sameDayClaim = childClaims.find((claim) => claim.day === key.day);
+  return sameDayClaim ? [sameDayClaim] : childClaims;
+}
+
 export function markOccurrenceDone(model: Model, newClaimId: string, key: ClaimKey): void {
   runAccrual(model);
-  const existingClaim = listActiveClaims(model, key).find((claim) => claim.childId === key.childId);
+  const [existingClaim] = listReusableClaims(model, key);
   const claim = existingClaim ?? claimChore(model, newClaimId, key);
   assertRule(claim.state !== 'approved', 'invalid_transition');
   claim.invoicedAmountCents ||= getRow(model.chores, claim.choreId).rewardCents;
