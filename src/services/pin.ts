@@ -20,6 +20,16 @@ export interface PinVerification extends PinStatus {
   isAccepted: boolean;
 }
 
+const latestOperations = new WeakMap<ServiceContext, Promise<unknown>>();
+
+/** Runs `operation` after the previous one settles, so that overlapping updates of the secret lose no attempt. */
+function runSerially<Result>(context: ServiceContext, operation: () => Promise<Result>): Promise<Result> {
+  const previousOperation = latestOperations.get(context) ?? Promise.resolve();
+  const result = previousOperation.then(operation, operation);
+  latestOperations.set(context, result);
+  return result;
+}
+
 function readSecret({ secureStore }: ServiceContext): Promise<ParentSecret | null> {
   return runWithErrorCode('secure_store_unavailable', async () => {
     const json = await secureStore.getItem(SECRET_KEY);
@@ -45,10 +55,12 @@ async function loadCurrentSecret(context: ServiceContext, now: Date): Promise<Pa
 }
 
 /** Resolves to `null` when the store holds no secret, and rejects with `secure_store_unavailable` when unreadable. */
-export async function getPinStatus(context: ServiceContext): Promise<PinStatus | null> {
-  const now = context.clock.getNow();
-  const secret = await loadCurrentSecret(context, now);
-  return secret && toPinStatus(secret, now);
+export function getPinStatus(context: ServiceContext): Promise<PinStatus | null> {
+  return runSerially(context, async () => {
+    const now = context.clock.getNow();
+    const secret = await loadCurrentSecret(context, now);
+    return secret && toPinStatus(secret, now);
+  });
 }
 
 /** Replaces any stored secret. The caller verifies the current PIN first where one exists. */
@@ -60,21 +72,23 @@ export async function setPin(context: ServiceContext, pin: string): Promise<void
 }
 
 /** Counts one attempt. During a lockout, no PIN is accepted or counted. */
-export async function verifyPin(context: ServiceContext, pin: string): Promise<PinVerification> {
-  const now = context.clock.getNow();
-  const secret = await loadCurrentSecret(context, now);
-  if (secret === null) {
-    throw new DomainError('not_found', `secure store key ${SECRET_KEY} does not exist`);
-  }
-  if (secret.lockedUntil !== null) {
-    return { ...toPinStatus(secret, now), isAccepted: false };
-  }
+export function verifyPin(context: ServiceContext, pin: string): Promise<PinVerification> {
+  return runSerially(context, async () => {
+    const now = context.clock.getNow();
+    const secret = await loadCurrentSecret(context, now);
+    if (secret === null) {
+      throw new DomainError('not_found', `secure store key ${SECRET_KEY} does not exist`);
+    }
+    if (secret.lockedUntil !== null) {
+      return { ...toPinStatus(secret, now), isAccepted: false };
+    }
 
-  const isAccepted = (await context.crypto.hashSha256(secret.salt + pin)) === secret.pinHash;
-  const updatedSecret = isAccepted ? resetAttempts(secret) : recordFailedAttempt(secret, now);
-  // Both outcomes write, so a store that cannot count attempts does not allow unlimited guesses.
-  await writeSecret(context, updatedSecret);
-  return { ...toPinStatus(updatedSecret, now), isAccepted };
+    const isAccepted = (await context.crypto.hashSha256(secret.salt + pin)) === secret.pinHash;
+    const updatedSecret = isAccepted ? resetAttempts(secret) : recordFailedAttempt(secret, now);
+    // Both outcomes write, so a store that cannot count attempts does not allow unlimited guesses.
+    await writeSecret(context, updatedSecret);
+    return { ...toPinStatus(updatedSecret, now), isAccepted };
+  });
 }
 
 export function deletePin({ secureStore }: ServiceContext): Promise<void> {

@@ -46,6 +46,12 @@ describe('the attempt count', () => {
     });
   });
 
+  it('includes each of several overlapping attempts', async () => {
+    await Promise.all(['0000', '1111', '2222'].map((pin) => verifyPin(context, pin)));
+
+    expect(await getPinStatus(context)).toMatchObject({ remainingAttemptCount: 2 });
+  });
+
   it('resets on the correct PIN', async () => {
     await failAttempts(4);
 
