@@ -18,5 +18,6 @@ export function prepareDatabase(database: Database): void {
       database.execSync(`PRAGMA user_version = ${appliedCount + index + 1}`);
     });
   });
-  database.execSync('PRAGMA foreign_keys = ON');
+  // Without secure_delete, erased names and notes stay readable in the file's free pages.
+  database.execSync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
 }

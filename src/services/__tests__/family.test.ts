@@ -63,6 +63,15 @@ describe('eraseAllData', () => {
     expect(platform.secureStore.entries.size).toBe(0);
   });
 
+  it('leaves no name in the database file', async () => {
+    const { context, platform } = await createTestFamily();
+    updateFamilySettings(context, { name: 'The Okafors' });
+
+    await eraseAllData(context);
+
+    expect(Buffer.from(platform.database.exportBytes()).includes('Okafors')).toBe(false);
+  });
+
   it('keeps the secret when the data cannot be deleted', async () => {
     const { context, platform } = await createTestFamily();
     platform.database.setStatementHook((source) => {
