@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listCalendarDays, listOccurrenceDates, listScheduledDays } from '../recurrence';
 import { type ChoreSchedule, RECURRENCES } from '../types';

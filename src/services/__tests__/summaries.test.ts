@@ -1,5 +1,3 @@
-import { isBackupDue } from '@/domain/notices';
-
 import {
   addChild,
   addInvoice,
