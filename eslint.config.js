@@ -93,7 +93,14 @@ module.exports = defineConfig([
       ],
       // TypeScript checks this without parsing each dependency again.
       'import/namespace': 'off',
+      // fast-check, i18next and papaparse document calls on their default export.
+      'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    // Metro does not inline environment variables in tests.
+    files: TEST_FILES,
+    rules: { 'expo/no-dynamic-env-var': 'off' },
   },
   {
     files: ['*.config.js'],
