@@ -38,6 +38,10 @@ export function getWeekday(date: LocalDate): number {
   return parseLocalDate(date).getDay();
 }
 
+export function compareDates(first: LocalDate, second: LocalDate): number {
+  return Number(first > second) - Number(first < second);
+}
+
 export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
   return first < second ? first : second;
 }

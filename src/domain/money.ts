@@ -1,4 +1,5 @@
 export const CENTS_PER_UNIT = 100;
+export const BASIS_POINTS_PER_UNIT = 10_000;
 export const MAX_BALANCE_CENTS = 9_999_999_999;
 
 /** Each pattern captures the whole units, then the decimals. */

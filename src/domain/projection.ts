@@ -1,9 +1,8 @@
 import { listAllowanceOffsets } from './allowance';
 import { DAYS_PER_YEAR, MONTHS_PER_YEAR } from './dates';
-import { MAX_BALANCE_CENTS } from './money';
+import { BASIS_POINTS_PER_UNIT, MAX_BALANCE_CENTS } from './money';
 import type { AllowanceSchedule, LocalDate } from './types';
 
-const BASIS_POINTS_PER_UNIT = 10_000;
 const SAMPLE_COUNT = 30;
 
 /** The slider's stops in months: 1 to 11 months, then 1 to 10 years. */
@@ -58,10 +57,14 @@ function createProjector(input: ProjectionInput): (dayOffset: number) => Project
   };
 }
 
-/** An estimate: the ledger posts whole cents, so it can end slightly lower. */
-export function projectBalanceCents(input: ProjectionInput): number {
+/** Returns the point at the horizon. It is an estimate: the ledger posts whole cents, so it can end slightly lower. */
+export function projectHorizon(input: ProjectionInput): ProjectionPoint {
   const projectDay = createProjector(input);
-  return projectDay(countHorizonDays(input.horizonMonths)).withInterestCents;
+  return projectDay(countHorizonDays(input.horizonMonths));
+}
+
+export function projectBalanceCents(input: ProjectionInput): number {
+  return projectHorizon(input).withInterestCents;
 }
 
 /** Returns 30 evenly spaced points, from today to the horizon. */

@@ -1,4 +1,4 @@
-import { insertChores, selectChore, selectChores, updateChoreRow } from '@/db/chores';
+import { insertChores, selectChore, selectChores, selectUnassignedChores, updateChoreRow } from '@/db/chores';
 import { deleteSkippedOccurrence, insertSkippedOccurrence } from '@/db/skippedOccurrences';
 import { runTransaction } from '@/db/sql';
 import { DomainError } from '@/domain/errors';
@@ -13,6 +13,11 @@ import { getTimestamp, type ServiceContext } from './context';
 /** Returns every chore, including archived ones, oldest first. */
 export function listChores(context: ServiceContext): Chore[] {
   return selectChores(context.database);
+}
+
+/** Returns the active chores that nobody can claim. */
+export function listUnassignedChores(context: ServiceContext): Chore[] {
+  return selectUnassignedChores(context.database);
 }
 
 export function getChore(context: ServiceContext, choreId: string): Chore {

@@ -1,19 +1,19 @@
 import { selectChildSummaries } from '@/db/children';
-import { countActiveChores, selectUnassignedChores } from '@/db/chores';
+import { countActiveChores } from '@/db/chores';
 import { selectFamily } from '@/db/family';
 import { sumValues } from '@/domain/collections';
 import { addLocalDays } from '@/domain/dates';
 import { findClockWarningDate, isBackupDue } from '@/domain/notices';
-import type { ChildSummary, Chore, LocalDate } from '@/domain/types';
+import type { ChildSummary, Family, LocalDate } from '@/domain/types';
 
 import { getToday, type ServiceContext } from './context';
 
 export interface Dashboard {
+  family: Family;
   children: ChildSummary[];
   totalBalanceCents: number;
   todayInterestCents: number;
   activeChoreCount: number;
-  unassignedChores: Chore[];
   /** The date through which interest and allowance are paid, when the clock is well behind it. */
   clockWarningDate: LocalDate | null;
   isBackupDue: boolean;
@@ -26,11 +26,11 @@ export function getDashboard(context: ServiceContext): Dashboard {
   const children = selectChildSummaries(database, addLocalDays(today, -1));
 
   return {
+    family,
     children,
     totalBalanceCents: sumValues(children, (child) => child.balanceCents),
     todayInterestCents: sumValues(children, (child) => child.todayInterestCents),
     activeChoreCount: countActiveChores(database),
-    unassignedChores: selectUnassignedChores(database),
     clockWarningDate: findClockWarningDate(family, today),
     isBackupDue: isBackupDue(family, today),
   };

@@ -17,6 +17,7 @@ export interface ReviewQueue {
   invoices: PendingInvoice[];
   invoiceTotalCents: number;
   purchaseRequests: PurchaseRequest[];
+  itemCount: number;
 }
 
 export function getReviewQueue(context: ServiceContext): ReviewQueue {
@@ -27,9 +28,11 @@ export function getReviewQueue(context: ServiceContext): ReviewQueue {
   }
 
   const invoices = selectInvoicedClaims(context.database).map(attachChild);
+  const purchaseRequests = selectRequestedGoals(context.database).map(attachChild);
   return {
     invoices,
     invoiceTotalCents: sumValues(invoices, (invoice) => invoice.amountCents),
-    purchaseRequests: selectRequestedGoals(context.database).map(attachChild),
+    purchaseRequests,
+    itemCount: invoices.length + purchaseRequests.length,
   };
 }

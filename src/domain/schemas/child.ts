@@ -6,7 +6,7 @@ import { amountCentsSchema, createTextSchema, emojiSchema, type FormValues, pars
 
 export const MAX_CHILD_NAME_LENGTH = 30;
 export const MAX_ALLOWANCE_MONTH_DAY = 28;
-const MAX_RATE_BASIS_POINTS = 10_000;
+export const MAX_RATE_BASIS_POINTS = 10_000;
 
 function hasAllowanceAmount({ allowanceFreq, allowanceAmountCents }: AllowanceSchedule): boolean {
   return allowanceFreq === 'none' || allowanceAmountCents > 0;
