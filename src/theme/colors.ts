@@ -17,6 +17,7 @@ const lightColors = {
   dangerTint: '#FDECEC',
   info: '#1D4ED8',
   infoTint: '#E7EEFD',
+  chartAccent: '#E8458B',
   switchTrack: '#948C85',
   switchThumb: '#FFFFFF',
   overlay: '#0000004D',
@@ -45,6 +46,7 @@ const darkColors: ThemeColors = {
   dangerTint: '#2E171A',
   info: '#7DB4FB',
   infoTint: '#14233A',
+  chartAccent: '#F472B6',
   switchTrack: '#64646E',
   switchThumb: '#FFFFFF',
   overlay: '#000000B3',
@@ -54,14 +56,14 @@ export const themeColors: Record<ColorScheme, ThemeColors> = { light: lightColor
 
 /** For rings, dots and charts, never for text. Each `name` is a key under `common.colors`. */
 export const childColors = [
-  { name: 'pink', value: '#E8458B' },
-  { name: 'purple', value: '#8B5CF6' },
-  { name: 'blue', value: '#3B82F6' },
-  { name: 'teal', value: '#0D9488' },
-  { name: 'green', value: '#16A34A' },
-  { name: 'gold', value: '#B7791F' },
-  { name: 'orange', value: '#EA580C' },
-  { name: 'gray', value: '#64748B' },
+  { name: 'pink', hex: '#E8458B' },
+  { name: 'purple', hex: '#8B5CF6' },
+  { name: 'blue', hex: '#3B82F6' },
+  { name: 'teal', hex: '#0D9488' },
+  { name: 'green', hex: '#16A34A' },
+  { name: 'gold', hex: '#B7791F' },
+  { name: 'orange', hex: '#EA580C' },
+  { name: 'gray', hex: '#64748B' },
 ] as const;
 
 export const mascotColors = {

@@ -7,7 +7,7 @@ import { childColors, mascotColors } from '@/theme/colors';
 import { ConfettiParticle } from './ConfettiParticle';
 
 const [pink, purple, blue] = childColors;
-const palette = [pink.value, mascotColors.largeLeaf, purple.value, mascotColors.coinRim, blue.value];
+const palette = [pink.hex, mascotColors.largeLeaf, purple.hex, mascotColors.coinRim, blue.hex];
 const particleColors = Array.from({ length: 5 }, () => palette).flat();
 
 // The modular steps scatter adjacent particles without a random source.

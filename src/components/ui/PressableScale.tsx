@@ -1,7 +1,9 @@
 import { cx } from 'class-variance-authority';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { UserInputContext } from './UserInputContext';
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   /** NativeWind drops a style function on phones, so only static styles are accepted. */
@@ -13,10 +15,12 @@ export function PressableScale({
   role = 'button',
   disabled,
   className,
+  onPress,
   ...pressableProps
 }: PressableScaleProps): ReactElement {
   // NativeWind's motion-safe variant never matches on phones.
   const isMotionReduced = useReducedMotion();
+  const reportInput = useContext(UserInputContext);
 
   return (
     <Pressable
@@ -28,6 +32,10 @@ export function PressableScale({
         disabled && 'opacity-40',
         className,
       )}
+      onPress={(event) => {
+        reportInput?.();
+        onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

@@ -1,11 +1,12 @@
 import { cx } from 'class-variance-authority';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import { Field, type FieldProps } from './Field';
 import { Text } from './Text';
+import { UserInputContext } from './UserInputContext';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'children' | 'style'>, Omit<FieldProps, 'children'> {
   prefix?: string;
@@ -34,6 +35,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useThemeColors();
+  const reportInput = useContext(UserInputContext);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -63,6 +65,7 @@ export function TextField({
             'min-w-0 flex-1 px-0 py-3 text-input text-foreground outline-none placeholder:text-muted',
             multiline ? 'min-h-20' : 'min-h-control',
           )}
+          onChange={reportInput}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
