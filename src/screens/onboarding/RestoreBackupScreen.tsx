@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackupPicker } from '@/components/features/backup/BackupPicker';
+import { BackupPreview } from '@/components/features/backup/BackupPreview';
+import { PinCreationForm } from '@/components/features/pin/PinCreationForm';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import type { Backup } from '@/domain/backup';
+import { deferOperation } from '@/hooks/deferOperation';
+import { useSubmitMutation } from '@/hooks/useServiceMutation';
+import { useShowToast } from '@/hooks/useShowToast';
+import { restoreFamily } from '@/services/backup';
+
+export function RestoreBackupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const [isPinStep, setIsPinStep] = useState(false);
+  const restoration = useSubmitMutation(deferOperation(restoreFamily), () => showToast(t('backup.restored')));
+
+  if (backup === null) {
+    return <BackupPicker title={t('backup.restore.title')} onPick={setBackup} />;
+  }
+
+  if (isPinStep) {
+    return (
+      <PinCreationForm
+        header={<Header onBack={() => setIsPinStep(false)} />}
+        title={t('pin.create.title')}
+        message={t('pin.create.message')}
+        error={restoration.errorMessage}
+        isPending={restoration.isPending}
+        onCreate={(pin) => restoration.mutate(backup, pin)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('backup.restore.title')} onBack={() => setBackup(null)} />}
+      footer={<Button label={t('backup.restore.action')} onPress={() => setIsPinStep(true)} />}
+    >
+      <BackupPreview backup={backup} />
+    </Screen>
+  );
+}
