@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getAmountTone } from '@/components/features/ledger/getAmountTone';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
+import { ListCard } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
+import { PeriodSwitcher } from '@/components/ui/PeriodSwitcher';
+import { StatCard } from '@/components/ui/StatCard';
+import { ValueRow } from '@/components/ui/ValueRow';
+import { addCalendarMonths } from '@/domain/dates';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useParentSession } from '@/hooks/useParentSession';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
+import type { ScreenProps } from '@/navigation/types';
+import { getChild } from '@/services/children';
+import { getStatement } from '@/services/statements';
+
+import { IncomeCard } from './IncomeCard';
+import { ShareLedgerButton } from './ShareLedgerButton';
+
+export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth, formatMoney, formatSignedMoney, formatShare } = useFormatters();
+  const session = useParentSession();
+  const { childId } = route.params;
+  const [month, setMonth] = useState(route.params.month);
+  const child = useServiceQuery(getChild, childId);
+  const statement = useServiceQuery(getStatement, childId, month);
+  const voidedDeposits = statement.moneyOut.find((total) => total.type === 'void');
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('statement.title', { name: child.name })}
+          action={session.isActive && <ShareLedgerButton childId={childId} />}
+        />
+      }
+    >
+      <Card padded={false} className="px-1.5 py-0.5">
+        <PeriodSwitcher
+          title={formatMonth(month)}
+          previousDisabled={month <= statement.firstMonth}
+          nextDisabled={month >= statement.lastMonth}
+          onPrevious={() => setMonth(addCalendarMonths(month, -1))}
+          onNext={() => setMonth(addCalendarMonths(month, 1))}
+        />
+      </Card>
+      <IncomeCard totals={statement.moneyIn} totalCents={statement.moneyInCents} />
+      <ListCard>
+        <ValueRow label={t('statement.opening')} value={formatMoney(statement.openingBalanceCents)} />
+        <ValueRow
+          label={t('statement.moneyIn')}
+          value={formatSignedMoney(statement.moneyInCents)}
+          tone={getAmountTone(statement.moneyInCents)}
+        />
+        <ValueRow label={t('statement.moneyOut')} value={formatSignedMoney(statement.moneyOutCents)} />
+        <ValueRow
+          label={t(month === statement.lastMonth ? 'statement.current' : 'statement.closing')}
+          value={formatMoney(statement.closingBalanceCents)}
+        />
+      </ListCard>
+      {voidedDeposits && (
+        <Notice message={t('statement.voidedDeposits', { amount: formatMoney(-voidedDeposits.amountCents) })} />
+      )}
+      {statement.savedShare !== null && (
+        <View className="flex-row gap-2.5">
+          <StatCard
+            value={String(statement.paidChoreCount)}
+            label={t('statement.choresPaid', { count: statement.paidChoreCount })}
+          />
+          <StatCard value={formatShare(statement.savedShare)} label={t('statement.savedShare')} />
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { ChildAvatar } from '@/components/features/ChildAvatar';
+import { FormSheet } from '@/components/features/forms/FormSheet';
+import { SheetHeader } from '@/components/layout/SheetHeader';
+import { Figure } from '@/components/ui/Figure';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Keypad, type KeypadKey } from '@/components/ui/Keypad';
+import { Pill } from '@/components/ui/Pill';
+import { findBalanceError } from '@/domain/ledger';
+import { parseAmountCents } from '@/domain/money';
+import { manualTransactionFormSchema, MAX_TRANSACTION_NOTE_LENGTH } from '@/domain/schemas/transaction';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
+import { getErrorMessage } from '@/i18n/getErrorMessage';
+import type { ScreenProps } from '@/navigation/types';
+import { getChild } from '@/services/children';
+import { recordManualTransaction } from '@/services/ledger';
+
+import { applyAmountKey } from './applyAmountKey';
+
+export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction'>): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { haptics, locale } = useRuntime();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { childId, type } = route.params;
+  const child = useServiceQuery(getChild, childId);
+
+  const form = useForm({
+    resolver: zodResolver(manualTransactionFormSchema),
+    defaultValues: { type, amountCents: '', note: '' },
+  });
+  const { field: amountField } = useController({ control: form.control, name: 'amountCents' });
+  const amountText = (amountField.value || '0').replace('.', locale.decimalSeparator);
+  const amountCents = parseAmountCents(amountField.value) ?? 0;
+  const balanceError = findBalanceError(child.balanceCents, type === 'deposit' ? amountCents : -amountCents);
+
+  function handleKeyPress(key: KeypadKey): void {
+    haptics.playPattern('tap');
+    amountField.onChange(applyAmountKey(amountField.value, key));
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      saveInput={(context, input) => recordManualTransaction(context, childId, input)}
+      successMessage={t(`ledger.${type}.done`, { amount: formatters.formatMoney(amountCents), name: child.name })}
+      submitButton={{ label: t(`ledger.${type}.action`), disabled: amountCents === 0 || balanceError !== null }}
+      header={
+        <SheetHeader
+          leading={<ChildAvatar child={child} />}
+          title={t(`ledger.${type}.action`)}
+          subtitle={t(`ledger.${type}.subtitle`, { name: child.name })}
+        />
+      }
+    >
+      <View className="items-center">
+        <Figure>{formatters.attachCurrencySymbol(amountText)}</Figure>
+        {balanceError ? (
+          <Pill role="alert" tint="danger" icon="alert-circle" label={getErrorMessage(balanceError, t, formatters)} />
+        ) : (
+          <Pill
+            tint="neutral"
+            label={t('ledger.currentBalance', { amount: formatters.formatMoney(child.balanceCents) })}
+          />
+        )}
+      </View>
+      <FormTextField
+        control={form.control}
+        name="note"
+        variant="sheet"
+        label={t('ledger.note')}
+        placeholder={t('ledger.notePlaceholder')}
+        maxLength={MAX_TRANSACTION_NOTE_LENGTH}
+      />
+      {!isKeyboardVisible && (
+        <Keypad variant="wide" decimalSeparator={locale.decimalSeparator} onKeyPress={handleKeyPress} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui/FormTextField';
+import { parseAmountCents, parseRateBasisPoints } from '@/domain/money';
+import { projectBalanceCents } from '@/domain/projection';
+import { MAX_RATE_BASIS_POINTS } from '@/domain/schemas/child';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { ChildFormControl } from './types';
+
+const EXAMPLE_BALANCE_CENTS = 10_000;
+
+interface RateFieldProps {
+  control: ChildFormControl;
+  savedBalanceCents: number | undefined;
+}
+
+export function RateField({ control, savedBalanceCents }: RateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [rateText, startingBalanceText] = useWatch({
+    control,
+    name: ['annualRateBasisPoints', 'startingBalanceCents'],
+  });
+
+  function describeMonthlyInterest(): string {
+    const annualRateBasisPoints = parseRateBasisPoints(rateText);
+    if (!annualRateBasisPoints || annualRateBasisPoints > MAX_RATE_BASIS_POINTS) {
+      return t('childEditor.rateRangeHint');
+    }
+    const balanceCents = (savedBalanceCents ?? parseAmountCents(startingBalanceText)) || EXAMPLE_BALANCE_CENTS;
+    const projectedCents = projectBalanceCents({ balanceCents, annualRateBasisPoints, horizonMonths: 1 });
+    return t('childEditor.rateHint', {
+      balance: formatMoney(balanceCents),
+      interest: formatMoney(Math.max(projectedCents - balanceCents, 0)),
+    });
+  }
+
+  return (
+    <FormTextField
+      control={control}
+      name="annualRateBasisPoints"
+      label={t('childEditor.rate')}
+      suffix={t('childEditor.rateSuffix')}
+      hint={describeMonthlyInterest()}
+      placeholder="0"
+      inputMode="decimal"
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { isUnassigned } from '@/domain/assignment';
+import { parseAmountCents } from '@/domain/money';
+import { requiresWeekdays } from '@/domain/recurrence';
+import type { ChoreFormValues } from '@/domain/schemas/chore';
+import { useChoreLabels } from '@/hooks/useChoreLabels';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import type { ChoreFormControl } from './types';
+
+/** States the schedule, the assignment and the reward in one sentence. */
+export function ChoreSummary({ control }: { control: ChoreFormControl }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { describeSchedule, formatChildNames } = useChoreLabels();
+  // Every field has a default value, so none is undefined.
+  const chore = useWatch({ control }) as ChoreFormValues;
+  const { assignmentMode, assignees, maxClaims } = chore;
+
+  if (isUnassigned(chore) || (requiresWeekdays(chore.recurrence) && chore.weekdays.length === 0)) {
+    return null;
+  }
+
+  const rewardCents = parseAmountCents(chore.rewardCents);
+  const isForEveryAssignee = assignmentMode === 'rotation' || maxClaims >= assignees.length;
+  return (
+    <Notice
+      message={t(`choreEditor.summary.${assignmentMode}`, {
+        count: assignmentMode === 'all' ? maxClaims : assignees.length,
+        schedule: describeSchedule(chore),
+        names: formatChildNames(assignees, isForEveryAssignee ? 'and' : 'or'),
+        reward: rewardCents ? formatMoney(rewardCents) : t('choreEditor.summary.unsetReward'),
+      })}
+    />
+  );
+}

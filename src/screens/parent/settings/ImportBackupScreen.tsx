@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackupPicker } from '@/components/features/backup/BackupPicker';
+import { BackupPreview } from '@/components/features/backup/BackupPreview';
+import { PinVerification } from '@/components/features/pin/PinVerification';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { Notice } from '@/components/ui/Notice';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import type { Backup } from '@/domain/backup';
+import { deferOperation } from '@/hooks/deferOperation';
+import { useSubmitMutation } from '@/hooks/useServiceMutation';
+import { useShowToast } from '@/hooks/useShowToast';
+import type { ScreenProps } from '@/navigation/types';
+import { importBackup } from '@/services/backup';
+
+export function ImportBackupScreen({ navigation }: ScreenProps<'ImportBackup'>): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const [backup, setBackup] = useState<Backup | null>(null);
+  const [isPinStep, setIsPinStep] = useState(false);
+  const replacement = useSubmitMutation(deferOperation(importBackup), () => {
+    navigation.popTo('ProfilePicker');
+    showToast(t('backup.restored'));
+  });
+  const title = t('backup.import.title');
+
+  if (backup === null) {
+    return <BackupPicker title={title} onPick={setBackup} />;
+  }
+
+  if (isPinStep) {
+    return (
+      <Screen header={<Header title={title} onBack={() => setIsPinStep(false)} />}>
+        <PinVerification
+          message={t('backup.import.pinMessage')}
+          onVerified={() => {
+            setIsPinStep(false);
+            replacement.mutate(backup);
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={title} onBack={() => setBackup(null)} />}
+      footer={
+        <SubmitButton
+          variant="danger"
+          label={replacement.isPending ? t('backup.import.pending') : t('backup.import.action')}
+          busy={replacement.isPending}
+          error={replacement.errorMessage}
+          onPress={() => setIsPinStep(true)}
+        />
+      }
+    >
+      <BackupPreview backup={backup} />
+      <Notice
+        tint="primary"
+        icon="warning"
+        message={t('backup.import.warning')}
+        action={{ label: t('backup.import.exportFirst'), onPress: () => navigation.navigate('ExportBackup') }}
+      />
+    </Screen>
+  );
+}
