@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Text } from '@/components/ui/Text';
+import { addLocalDays } from '@/domain/dates';
+import type { ProjectionPoint } from '@/domain/projection';
+import type { LocalDate } from '@/domain/types';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
+import { typography } from '@/theme/tokens';
+
+import { createProjectionGeometry, findNearestPointIndex, PLOT_HEIGHT } from './projectionGeometry';
+import { ProjectionLegend } from './ProjectionLegend';
+import { ProjectionPlot } from './ProjectionPlot';
+
+const AXIS_CHARACTER_WIDTH = 8.5;
+/** A drag scrolls the tab unless it first moves this far horizontally. */
+const DRAG_ACTIVATION_DISTANCE = 6;
+
+interface ProjectionChartProps {
+  points: ProjectionPoint[];
+  today: LocalDate;
+  /** Spoken by screen readers. */
+  summary: string;
+}
+
+/** The marker, the date and the legend show the touched point, and the last point otherwise. */
+export function ProjectionChart({ points, today, summary }: ProjectionChartProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatCompactMoney, formatDate } = useFormatters();
+  const { width, onLayout } = useMeasuredWidth();
+  const [touchX, setTouchX] = useState<number | null>(null);
+
+  const geometry = createProjectionGeometry(points, width);
+  const markedPoint = points.at(touchX === null ? -1 : findNearestPointIndex(geometry, points.length, touchX));
+  if (!markedPoint) {
+    return null;
+  }
+
+  const ticks = geometry.ticksCents.map((cents) => ({ label: formatCompactMoney(cents), y: geometry.yScale(cents) }));
+  const axisWidth = Math.max(...ticks.map(({ label }) => label.length), 4) * AXIS_CHARACTER_WIDTH + 4;
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .onBegin(({ x }) => setTouchX(x))
+    .onUpdate(({ x }) => setTouchX(x))
+    .onFinalize(() => setTouchX(null));
+
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <View className="flex-row">
+        <View style={{ width: axisWidth }}>
+          {ticks.map(({ label, y }) => (
+            <Text
+              key={y}
+              variant="caption"
+              tone="muted"
+              allowFontScaling={false}
+              style={{ position: 'absolute', top: y - typography.caption.lineHeight / 2 }}
+            >
+              {label}
+            </Text>
+          ))}
+        </View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={{ flex: 1, height: PLOT_HEIGHT }} onLayout={onLayout}>
+            {width > 0 && (
+              <ProjectionPlot points={points} markedPoint={markedPoint} geometry={geometry} width={width} />
+            )}
+          </View>
+        </GestureDetector>
+      </View>
+      <View className="flex-row justify-between" style={{ marginLeft: axisWidth }}>
+        <Text variant="caption" tone="muted">
+          {t('time.now')}
+        </Text>
+        <Text
+          variant="caption"
+          tone={touchX === null ? 'muted' : 'success'}
+          weight={touchX === null ? 'regular' : 'bold'}
+        >
+          {formatDate(addLocalDays(today, markedPoint.dayOffset), touchX === null ? 'shortMonthYear' : 'medium')}
+        </Text>
+      </View>
+      <ProjectionLegend point={markedPoint} />
+    </View>
+  );
+}
