@@ -9,6 +9,7 @@ const UI_IMPORTS = ['theme', 'i18n', 'navigation/types.ts'];
 
 /** What each directory of src/ may import from src/, besides itself and SHARED_IMPORTS. */
 const ALLOWED_IMPORTS_BY_LAYER = {
+  shell: ['navigation', 'screens', 'components', 'hooks', 'stores', 'services', ...UI_IMPORTS],
   navigation: ['screens', 'components', 'hooks', 'stores', 'services', ...UI_IMPORTS],
   screens: ['components', 'hooks', 'stores', 'services', ...UI_IMPORTS],
   components: ['hooks', 'stores', 'services', ...UI_IMPORTS],

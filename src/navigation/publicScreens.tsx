@@ -1,0 +1,32 @@
+import { ChildHomeScreen } from '@/screens/child/ChildHomeScreen';
+import { ClaimChoreSheet } from '@/screens/child/chores/ClaimChoreSheet';
+import { EarningsSummarySheet } from '@/screens/child/EarningsSummarySheet';
+import { InterestExplainerScreen } from '@/screens/child/explainer/InterestExplainerScreen';
+import { AddGoalScreen } from '@/screens/child/goals/AddGoalScreen';
+import { EditGoalScreen } from '@/screens/child/goals/EditGoalScreen';
+import { SendInvoiceSheet } from '@/screens/child/work/SendInvoiceSheet';
+import { UnclaimSheet } from '@/screens/child/work/UnclaimSheet';
+import { ForgotPinScreen } from '@/screens/profiles/ForgotPinScreen';
+import { PinPromptScreen } from '@/screens/profiles/PinPromptScreen';
+import { ProfilePickerScreen } from '@/screens/profiles/ProfilePickerScreen';
+
+import { SHEET_OPTIONS, Stack } from './Stack';
+
+export const publicScreens = (
+  <>
+    <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+    <Stack.Screen name="PinPrompt" component={PinPromptScreen} />
+    <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
+    {/* iOS 26 starts a back swipe anywhere on the screen, which conflicts with the Grow slider. */}
+    <Stack.Screen name="ChildHome" component={ChildHomeScreen} options={{ gestureEnabled: false }} />
+    <Stack.Screen name="AddGoal" component={AddGoalScreen} />
+    <Stack.Screen name="EditGoal" component={EditGoalScreen} />
+    <Stack.Screen name="InterestExplainer" component={InterestExplainerScreen} />
+    <Stack.Group screenOptions={SHEET_OPTIONS}>
+      <Stack.Screen name="ClaimChore" component={ClaimChoreSheet} />
+      <Stack.Screen name="SendInvoice" component={SendInvoiceSheet} />
+      <Stack.Screen name="Unclaim" component={UnclaimSheet} />
+      <Stack.Screen name="EarningsSummary" component={EarningsSummarySheet} />
+    </Stack.Group>
+  </>
+);
