@@ -4,7 +4,7 @@ import { App } from '@/App';
 import type { Platform } from '@/platform/types';
 
 import { createBrowserPlatform, deleteStoredData } from './browser/platform';
-import { getSeedFunction } from './scenarios';
+import { getSeedFunction } from './scenarios/getSeedFunction';
 
 async function createSeededPlatform(scenarioName: string): Promise<Platform> {
   const seedScenario = getSeedFunction(scenarioName);
