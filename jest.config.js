@@ -30,7 +30,12 @@ const sharedConfig = {
 const nativeConfig = {
   ...sharedConfig,
   transform: { '\\.mjs$': 'babel-jest' },
-  setupFilesAfterEnv: [...sharedConfig.setupFilesAfterEnv, '<rootDir>/test/setup/nativeModules.ts'],
+  fakeTimers: { enableGlobally: true },
+  setupFilesAfterEnv: [
+    ...sharedConfig.setupFilesAfterEnv,
+    '<rootDir>/test/setup/nativeModules.ts',
+    '<rootDir>/test/setup/failOnConsoleOutput.ts',
+  ],
 };
 
 /** @type {import('jest').Config} */

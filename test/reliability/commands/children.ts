@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { deleteChild, dismissSkippedAllowances, updateChild } from '@/services/children';
 import { recordChildVisit } from '@/services/earnings';
 
-import { addChild } from '../../builders';
-import * as rules from '../model/children';
-import type { ChildTerms } from '../model/state';
 import { amountCentsArbitrary } from './amounts';
 import { defineCommand, NO_INPUT } from './defineCommand';
 import { selectChildId } from './targets';
+import { addChild } from '../../builders';
+import * as rules from '../model/children';
+import type { ChildTerms } from '../model/state';
 
 /** A small family makes commands meet on the same child. */
 const MAX_CHILD_COUNT = 3;

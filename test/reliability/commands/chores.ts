@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { restoreOccurrence, setChoreArchived, skipOccurrence, updateChore } from '@/services/chores';
 
+import { defineCommand, NO_INPUT } from './defineCommand';
+import { selectChoreId, selectItem, type Selector } from './targets';
 import { addChore } from '../../builders';
 import { type EpochDay, formatDay, listDays } from '../model/calendar';
 import * as rules from '../model/chores';
 import { type ChoreTerms, getRow, type Model, type ModelChore } from '../model/state';
-import { defineCommand, NO_INPUT } from './defineCommand';
-import { selectChoreId, selectItem, type Selector } from './targets';
 
 /** Chore terms relative to the day and the children at the time that the command runs. */
 interface RelativeTerms extends Omit<ChoreTerms, 'startDay' | 'assignees'> {

@@ -11,12 +11,12 @@ import {
   submitInvoice,
 } from '@/services/claims';
 
-import { isScheduled } from '../model/chores';
-import * as rules from '../model/claims';
-import type { ClaimKey, Model } from '../model/state';
 import { selectOccurrence, toOccurrenceKey } from './chores';
 import { defineCommand, NO_INPUT } from './defineCommand';
 import { selectChildId, selectId, selectItem, type Selector, selectorArbitrary } from './targets';
+import { isScheduled } from '../model/chores';
+import * as rules from '../model/claims';
+import type { ClaimKey, Model } from '../model/state';
 
 function selectClaimId(model: Model, selector: Selector, eligibleStates: ClaimState[]): string | undefined {
   return selectId(model.claims, selector, (claim) => eligibleStates.includes(claim.state));

@@ -6,11 +6,11 @@ import type { FamilyTables } from '@/domain/types';
 import { validateLedger } from '@/domain/validation';
 import type { ServiceContext } from '@/services/context';
 
+import { type Coverage, recordStep } from './coverage';
+import { MISSING_ID, type Selector, selectorArbitrary } from './targets';
 import type { TestPlatform } from '../../fakes/platform';
 import { formatModel, formatTables } from '../model/comparison';
 import { type Model, Refusal } from '../model/state';
-import { type Coverage, recordStep } from './coverage';
-import { MISSING_ID, type Selector, selectorArbitrary } from './targets';
 
 export interface System {
   platform: TestPlatform;

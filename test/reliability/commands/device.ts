@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { runAccrual } from '@/services/accrual';
 import { createServiceContext } from '@/services/context';
 
+import { defineCommand, NO_INPUT, type System } from './defineCommand';
+import { selectNoTarget } from './targets';
 import * as rules from '../model/accrual';
 import { type EpochDay, formatDay, listDays } from '../model/calendar';
 import type { Model } from '../model/state';
-import { defineCommand, NO_INPUT, type System } from './defineCommand';
-import { selectNoTarget } from './targets';
 
 /** Both ends of a day, and the hours that daylight saving time skips or repeats. */
 const localTimeArbitrary = fc.constantFrom('12:00:00', '00:00:00', '01:30:00', '02:30:00', '23:59:59');

@@ -6,9 +6,9 @@ import { createFamily, eraseAllData, updateFamilySettings } from '@/services/fam
 
 import { TEST_PIN } from '../../builders';
 import { getLastExportText, pickBackupText } from '../backupFiles';
-import { assertRule, createModel, type Model } from '../model/state';
 import { defineCommand, NO_INPUT, type System } from './defineCommand';
 import { selectNoTarget } from './targets';
+import { assertRule, createModel, type Model } from '../model/state';
 
 export const NEW_FAMILY = { name: 'The Riveras', currencySymbol: '$', weekStart: 0 };
 

@@ -9,11 +9,11 @@ import {
   updateGoal,
 } from '@/services/goals';
 
-import * as rules from '../model/goals';
-import type { Model } from '../model/state';
 import { amountCentsArbitrary } from './amounts';
 import { defineCommand, NO_INPUT } from './defineCommand';
 import { selectId, type Selector } from './targets';
+import * as rules from '../model/goals';
+import type { Model } from '../model/state';
 
 function selectGoalId(model: Model, selector: Selector): string | undefined {
   return selectId(model.goals, selector);

@@ -3,12 +3,12 @@ import fc from 'fast-check';
 import { selectChildTransactions } from '@/db/transactions';
 import { recordManualTransaction, voidTransaction } from '@/services/ledger';
 
-import { MAX_BALANCE_CENTS } from '../model/accrual';
-import * as rules from '../model/ledger';
-import type { Model } from '../model/state';
 import { amountCentsArbitrary } from './amounts';
 import { defineCommand, NO_INPUT, type System } from './defineCommand';
 import { MISSING_ID, selectChildId, selectItem, type Selector } from './targets';
+import { MAX_BALANCE_CENTS } from '../model/accrual';
+import * as rules from '../model/ledger';
+import type { Model } from '../model/state';
 
 function recordDeposit({ context }: System, childId: string, amountCents: number): void {
   recordManualTransaction(context, childId, { type: 'deposit', amountCents, note: 'Birthday' });

@@ -1,5 +1,5 @@
-import type { FakeDatabase } from '../../fakes/database';
 import { dumpDatabase } from './databaseDump';
+import type { FakeDatabase } from '../../fakes/database';
 
 interface Attempt {
   /** `null` when the call ran fewer statements than the failure's index. */

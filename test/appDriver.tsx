@@ -1,0 +1,91 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { App } from '@/App';
+import type { Platform } from '@/platform/types';
+
+import { TEST_PIN } from './builders';
+import { createNamePattern } from './createNamePattern';
+
+/** Longer than any transition, count-up or double-tap guard in the app. */
+const SETTLE_DURATION_MS = 600;
+const SETTLE_STEP_COUNT = 6;
+
+/** Advances Jest's fake timers. The platform's clock moves only through `platform.clock`. */
+export async function advanceTimers(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** React flushes effects at the end of each `act`, so a chain of timers and effects needs several steps. */
+export async function waitUntilIdle() {
+  for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) {
+    await advanceTimers(SETTLE_DURATION_MS / SETTLE_STEP_COUNT);
+  }
+}
+
+/** Renders the whole app on `platform`, and waits for its launch tasks. */
+export async function launchApp(platform: Platform) {
+  render(<App platform={platform} />);
+  await waitUntilIdle();
+}
+
+export async function restartApp(platform: Platform) {
+  screen.unmount();
+  await launchApp(platform);
+}
+
+export async function changeAppState(state: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  act(() => activeCalls.forEach(([, listener]) => listener(state)));
+  await waitUntilIdle();
+}
+
+/** Returns the last match, because a sheet follows the screen beneath it in the tree. */
+export function getControl(role: string, name: string | RegExp) {
+  return screen.getAllByRole(role, { name: createNamePattern(name) }).at(-1)!;
+}
+
+export function queryControl(role: string, name: string | RegExp) {
+  return screen.queryByRole(role, { name: createNamePattern(name) });
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(getControl(role, name));
+  await waitUntilIdle();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function selectTab(name: string) {
+  return pressControl('tab', name);
+}
+
+export function selectOption(name: string | RegExp) {
+  return pressControl('radio', name);
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await waitUntilIdle();
+}
+
+export async function enterPin(pin = TEST_PIN) {
+  for (const digit of pin) {
+    await pressButton(digit);
+  }
+}
+
+export async function createPin(pin = TEST_PIN) {
+  await enterPin(pin);
+  await pressButton('Continue');
+  await enterPin(pin);
+}
+
+/** Starts from Profile Picker. */
+export async function openParentDashboard() {
+  await pressButton('Parent');
+  await enterPin();
+}
