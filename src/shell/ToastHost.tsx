@@ -8,6 +8,9 @@ import { useRuntime } from '@/hooks/useRuntime';
 
 const TOAST_DURATIONS_MS = { success: 2500, danger: 5000 };
 
+/** Clears the tab bar, or a footer with one button. */
+const BOTTOM_OFFSET = 84;
+
 export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { toastStore, haptics } = useRuntime();
@@ -26,7 +29,10 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   return (
-    <View className="pointer-events-none absolute inset-x-0 items-center px-gutter pt-1" style={{ top: insets.top }}>
+    <View
+      className="pointer-events-none absolute inset-x-0 items-center px-gutter"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
       <Toast key={toast.message} {...toast} />
     </View>
   );

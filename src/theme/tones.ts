@@ -4,7 +4,7 @@ import type { ColorName } from './colors';
 export type Tint = 'neutral' | 'primary' | 'success' | 'danger' | 'info';
 
 /** The color of text or an icon. Every `Tint` is also the `Tone` of its own content. */
-export type Tone = Tint | 'muted' | 'onPrimary' | 'onSuccess' | 'onDanger';
+export type Tone = Tint | 'muted' | 'inverse' | 'onPrimary' | 'onSuccess' | 'onDanger';
 
 export const toneColorNames: Record<Tone, ColorName> = {
   neutral: 'foreground',
@@ -13,6 +13,7 @@ export const toneColorNames: Record<Tone, ColorName> = {
   danger: 'danger',
   info: 'info',
   muted: 'muted',
+  inverse: 'background',
   onPrimary: 'onPrimary',
   onSuccess: 'onSuccess',
   onDanger: 'onDanger',

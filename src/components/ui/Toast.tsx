@@ -1,42 +1,42 @@
 import { cx } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { motion } from '@/theme/tokens';
-import { tintBackgroundClasses, tintBorderClasses } from '@/theme/tones';
+import { CONTENT_MAX_WIDTH, motion } from '@/theme/tokens';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const toneIcons = {
-  success: 'checkmark-circle',
-  danger: 'alert-circle',
-  info: 'information-circle',
-} satisfies Record<string, IconName>;
+const toneStyles = {
+  success: { icon: 'checkmark', iconTone: 'onSuccess', badgeClass: 'bg-success' },
+  danger: { icon: 'alert', iconTone: 'onDanger', badgeClass: 'bg-danger' },
+} as const;
 
 interface ToastProps {
   message: string;
-  tone?: keyof typeof toneIcons;
+  tone: keyof typeof toneStyles;
 }
 
-/** The caller positions the toast and removes it. */
-export function Toast({ message, tone = 'success' }: ToastProps): ReactElement {
+/** Inverts the theme's colors to stand out over cards. The caller positions the toast and removes it. */
+export function Toast({ message, tone }: ToastProps): ReactElement {
+  const { icon, iconTone, badgeClass } = toneStyles[tone];
   useAnnouncement(message);
 
   return (
-    <Animated.View entering={FadeIn.duration(motion.fadeDurationMs)} style={{ maxWidth: '100%' }}>
-      <View
-        aria-live="polite"
-        className={cx(
-          'min-h-control flex-row items-center gap-2.5 rounded-button border px-4 py-3',
-          tintBackgroundClasses[tone],
-          tintBorderClasses[tone],
-        )}
-      >
-        <Icon name={toneIcons[tone]} tone={tone} />
-        <Text role={tone === 'danger' ? 'alert' : 'status'} weight="bold" className="shrink">
+    <Animated.View entering={FadeInDown.duration(motion.fadeDurationMs)} style={{ maxWidth: CONTENT_MAX_WIDTH }}>
+      <View aria-live="polite" className="flex-row items-center gap-2.5 rounded-hero bg-foreground py-3 pl-3 pr-5">
+        <View className={cx('rounded-full p-1', badgeClass)}>
+          <Icon name={icon} size={16} tone={iconTone} />
+        </View>
+        <Text
+          role={tone === 'danger' ? 'alert' : 'status'}
+          weight="bold"
+          tone="inverse"
+          maxFontSizeMultiplier={2}
+          className="shrink"
+        >
           {message}
         </Text>
       </View>
