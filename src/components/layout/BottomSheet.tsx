@@ -68,6 +68,7 @@ export function BottomSheet({ header, footer, dialog, children }: BottomSheetPro
                   <View className="my-2.5 h-1 w-9 self-center rounded-full bg-muted/30" />
                   {header ? <View className="px-sheet-gutter pb-2">{header}</View> : null}
                   <ScrollView
+                    tabIndex={0}
                     alwaysBounceVertical={false}
                     keyboardShouldPersistTaps="handled"
                     contentContainerClassName="gap-3 px-sheet-gutter pb-3"

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollInsetContext } from '@/components/ui/ScrollInsetContext';
+
 import { DialogHost } from './DialogHost';
 
 const COLUMN_CLASSES = 'w-full max-w-content self-center';
@@ -21,7 +23,7 @@ interface ScreenProps {
   dialog?: ReactNode;
   /**
    * A scrolling body has the gutter and a 12-point gap. Pass `false` for a body with neither, and give its list
-   * `contentContainerClassName="px-gutter pb-4"` so that the scroll indicator stays at the screen edge.
+   * `useListContentStyle()` so that the scroll indicator stays at the screen edge.
    */
   scrollable?: boolean;
   children: ReactNode;
@@ -31,25 +33,29 @@ export function Screen({ header, footer, tabBar, dialog, scrollable = true, chil
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const scrollInset = footer || tabBar ? 0 : insets.bottom;
 
   return (
     <DialogHost dialog={dialog}>
       <View
         className="flex-1 bg-background"
-        style={{ ...sideInsets, paddingTop: insets.top, paddingBottom: tabBar ? 0 : insets.bottom }}
+        style={{ ...sideInsets, paddingTop: insets.top, paddingBottom: footer ? insets.bottom : 0 }}
       >
         <View className={COLUMN_CLASSES}>{header}</View>
         {scrollable ? (
           <KeyboardAwareScrollView
+            tabIndex={0}
             bottomOffset={(footer ? footerHeight : 0) + CARET_BOTTOM_OFFSET}
             keyboardShouldPersistTaps="handled"
             style={{ flex: 1 }}
-            contentContainerStyle={{ flexGrow: 1 }}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: scrollInset }}
           >
             <View className={cx(COLUMN_CLASSES, 'grow gap-3 px-gutter pb-4')}>{children}</View>
           </KeyboardAwareScrollView>
         ) : (
-          <View className={cx(COLUMN_CLASSES, 'flex-1')}>{children}</View>
+          <ScrollInsetContext.Provider value={scrollInset}>
+            <View className={cx(COLUMN_CLASSES, 'flex-1')}>{children}</View>
+          </ScrollInsetContext.Provider>
         )}
         {footer ? (
           <KeyboardStickyView offset={{ opened: insets.bottom }}>

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { SectionList, type SectionListProps } from 'react-native';
 
-import { spacing } from '@/theme/tokens';
-
 import { ListCardItem } from './ListCardItem';
+import { useListContentStyle } from './ScrollInsetContext';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
 const INITIAL_ROW_COUNT = 12;
-const CONTENT_STYLE = { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter };
 
 export interface CardSection<Item> extends SectionHeaderProps {
   key: string;
@@ -29,12 +27,15 @@ export function CardSectionList<Item>({
   renderRow,
   ...listProps
 }: CardSectionListProps<Item>): ReactElement {
+  const contentStyle = useListContentStyle();
+
   return (
     <SectionList<Item, CardSection<Item>>
+      tabIndex={0}
       keyExtractor={getItemKey}
       initialNumToRender={INITIAL_ROW_COUNT}
       stickySectionHeadersEnabled={false}
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={contentStyle}
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} action={section.action} />}
       renderItem={({ item, index, section }) => (
         <ListCardItem isFirst={index === 0} isLast={index === section.data.length - 1}>
