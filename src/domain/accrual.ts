@@ -24,6 +24,11 @@ interface AccrualResult extends Account {
   skippedAllowanceCount: number;
 }
 
+/** Returns the latest day on which accrual ran. Its allowance is settled; its interest is not. */
+export function getLastProcessedDate(lastAccrualDate: LocalDate): LocalDate {
+  return addLocalDays(lastAccrualDate, 1);
+}
+
 /** A day's interest is processed only after that day ends, so a correct clock is always past `lastAccrualDate`. */
 export function isClockBehind(lastAccrualDate: LocalDate, today: LocalDate): boolean {
   return today <= lastAccrualDate;

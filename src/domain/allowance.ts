@@ -45,11 +45,3 @@ export function getNextAllowanceDate(
   const [nextOffset] = listAllowanceOffsets(timing, settledDate, MAX_DAYS_PER_MONTH);
   return nextOffset === undefined ? null : addLocalDays(settledDate, nextOffset);
 }
-
-export function isSameAllowance(first: AllowanceSchedule, second: AllowanceSchedule): boolean {
-  return (
-    first.allowanceFreq === second.allowanceFreq &&
-    first.allowanceAmountCents === second.allowanceAmountCents &&
-    first.allowanceDay === second.allowanceDay
-  );
-}

@@ -1,4 +1,5 @@
-import { addLocalDays, countDaysBetween, toLocalDate } from './dates';
+import { getLastProcessedDate } from './accrual';
+import { countDaysBetween, toLocalDate } from './dates';
 import type { Family, LocalDate } from './types';
 
 /** Travel across time zones can set the local date back by up to this many days. */
@@ -7,7 +8,7 @@ const BACKUP_INTERVAL_DAYS = 30;
 
 /** Returns the last processed day if the clock is further behind it than travel explains, and otherwise `null`. */
 export function findClockWarningDate(family: Family, today: LocalDate): LocalDate | null {
-  const lastProcessedDate = addLocalDays(family.lastAccrualDate, 1);
+  const lastProcessedDate = getLastProcessedDate(family.lastAccrualDate);
   return countDaysBetween(today, lastProcessedDate) > MAX_TRAVEL_DAYS ? lastProcessedDate : null;
 }
 

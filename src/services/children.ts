@@ -1,14 +1,14 @@
 import { childrenTable, deleteChildRow } from '@/db/children';
 import { selectChores, updateChoreRow } from '@/db/chores';
+import { selectFamily } from '@/db/family';
 import { insertRows, selectAllRows, selectRowById, updateRowById } from '@/db/sql';
-import { isSameAllowance } from '@/domain/allowance';
-import { getLaterDate } from '@/domain/dates';
+import { getLastProcessedDate } from '@/domain/accrual';
 import { type ChildProfile, childProfileSchema, type NewChild, newChildSchema } from '@/domain/schemas/child';
 import { parseInput } from '@/domain/schemas/parseInput';
 import type { Child } from '@/domain/types';
 
 import { runLedgerTransaction } from './accrual';
-import { getTimestamp, getToday, type ServiceContext } from './context';
+import { getTimestamp, type ServiceContext } from './context';
 import { markLedgerSeen } from './earnings';
 import { postTransactions } from './posting';
 
@@ -28,7 +28,8 @@ export function createChild(context: ServiceContext, input: NewChild): string {
     const child: Child = {
       ...profile,
       id: context.crypto.createId(),
-      lastAllowanceDate: getToday(context),
+      // This is today unless the clock is behind, in which case correcting the clock must not pay back allowances.
+      lastAllowanceDate: getLastProcessedDate(selectFamily(context.database).lastAccrualDate),
       skippedAllowanceCount: 0,
       skippedAllowanceCents: 0,
       balanceCents: 0,
@@ -49,12 +50,8 @@ export function createChild(context: ServiceContext, input: NewChild): string {
 /** Past days are settled on the old values first, so neither a new rate nor a new schedule applies retroactively. */
 export function updateChild(context: ServiceContext, childId: string, changes: Partial<ChildProfile>): void {
   runLedgerTransaction(context, () => {
-    const child = getChild(context, childId);
-    const profile = parseInput(childProfileSchema, { ...child, ...changes });
-    const lastAllowanceDate = isSameAllowance(child, profile)
-      ? child.lastAllowanceDate
-      : getLaterDate(child.lastAllowanceDate, getToday(context));
-    updateRowById(context.database, childrenTable, childId, { ...profile, lastAllowanceDate });
+    const profile = parseInput(childProfileSchema, { ...getChild(context, childId), ...changes });
+    updateRowById(context.database, childrenTable, childId, profile);
   });
 }
 

@@ -6,6 +6,8 @@ import { MAX_BALANCE_CENTS, parseAmountCents } from '../money';
 
 const MAX_EMOJI_LENGTH = 32;
 const MIN_LOCAL_DATE = '1900-01-01';
+/** SQLite truncates bound text at a NUL, and UTF-8 cannot encode an unpaired surrogate. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 export const timestampSchema = z.iso.datetime();
@@ -21,14 +23,11 @@ export const positiveAmountCentsSchema = amountCentsSchema.positive('validation.
 
 /** `maxLength` counts UTF-16 units, like the `maxLength` of a TextInput. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return (
-    z
-      .string()
-      .trim()
-      .refine((text) => text.length <= maxLength, 'validation.textTooLong')
-      // SQLite truncates bound text at a NUL character.
-      .refine((text) => !text.includes('\0'), 'validation.textUnsupported')
-  );
+  return z
+    .string()
+    .trim()
+    .refine((text) => text.length <= maxLength, 'validation.textTooLong')
+    .refine((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text), 'validation.textUnsupported');
 }
 
 export const emojiSchema = createTextSchema(MAX_EMOJI_LENGTH).min(1);

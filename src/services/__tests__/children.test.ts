@@ -1,13 +1,32 @@
 import { selectFamilyTables } from '@/db/familyTables';
 import { validateLedger } from '@/domain/validation';
 
-import { addChild, addInvoice, createTestFamily } from '../../../test/builders';
+import {
+  addChild,
+  addInvoice,
+  buildMondayAllowance,
+  createTestFamily,
+  listLedgerRows,
+  openAppOn,
+} from '../../../test/builders';
 import { readBackupV1 } from '../../../test/fixtures/backupV1';
 import { importBackup } from '../backup';
 import { deleteChild } from '../children';
-import { getDashboard } from '../dashboard';
+import { listUnassignedChores } from '../chores';
 import { listClaimableOccurrences } from '../occurrences';
 import { getReviewQueue } from '../review';
+
+describe('createChild', () => {
+  it('pays no back allowance when a clock that was behind is corrected', async () => {
+    const family = await createTestFamily();
+    openAppOn(family, '2026-01-05');
+    const childId = addChild(family.context, buildMondayAllowance(300));
+
+    openAppOn(family, '2027-01-11');
+
+    expect(listLedgerRows(family.context, childId)).toEqual([['2027-01-11', 'allowance', 300]]);
+  });
+});
 
 describe('deleteChild', () => {
   it('clears the invoice of an only assignee, flags the chore and offers it to nobody', async () => {
@@ -19,7 +38,7 @@ describe('deleteChild', () => {
     deleteChild(context, childId);
 
     expect(getReviewQueue(context).invoices).toEqual([]);
-    expect(getDashboard(context).unassignedChores).toMatchObject([{ id: choreId }]);
+    expect(listUnassignedChores(context)).toMatchObject([{ id: choreId }]);
     expect(listClaimableOccurrences(context, siblingId)).toEqual([]);
   });
 

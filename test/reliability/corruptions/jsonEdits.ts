@@ -47,7 +47,7 @@ function listExtremeValues(value: unknown): unknown[] {
   if (typeof value !== 'string') return [];
   if (DATE_PATTERN.test(value)) return ['0001-01-01', '1900-01-01', '2027-02-30', '9999-12-31'];
   if (TIMESTAMP_PATTERN.test(value)) return ['0000-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999Z', 'yesterday'];
-  return ['', 'a\0b', '__proto__', 'x'.repeat(1000)];
+  return ['', 'a\0b', '\uD83D', '__proto__', 'x'.repeat(1000)];
 }
 
 /** Gives each field of each table's first row the extreme values of its type. */

@@ -17,7 +17,7 @@ export function createChild(model: Model, id: string, terms: ChildTerms, startin
     id,
     balanceCents: 0n,
     interestRemainderMicro: 0n,
-    lastAllowanceDay: model.today,
+    lastAllowanceDay: Math.max(model.today, model.lastAccrualDay + 1),
     skippedAllowanceCount: 0,
     skippedAllowanceCents: 0n,
     entries: [],
