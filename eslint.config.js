@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'bench/screens/**'];
 
 const SHARED_IMPORTS = ['domain', 'platform/types.ts'];
 const UI_IMPORTS = ['theme', 'i18n', 'navigation/types.ts'];

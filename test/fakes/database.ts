@@ -19,6 +19,8 @@ export interface FakeDatabase extends Database {
   exportBytes(): Uint8Array;
   /** Replaces the data with a copy of the database file in `bytes`. */
   loadBytes(bytes: Uint8Array): void;
+  /** Frees the memory that holds the data. */
+  close(): void;
 }
 
 let sqlJs: SqlJsStatic | undefined;
@@ -96,8 +98,15 @@ export function createFakeDatabase(): FakeDatabase {
       runStatement(source, params, (statement) => (statement.step() ? (statement.getAsObject() as Row) : null)),
     getAllSync: <Row>(source: string, params: SqlValue[]) =>
       runStatement(source, params, (statement) => {
+        // As in expo-sqlite, the column names are read once per statement.
+        const columnNames = statement.getColumnNames();
         const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        while (statement.step()) {
+          const values = statement.get();
+          const row: Record<string, unknown> = {};
+          columnNames.forEach((columnName, index) => (row[columnName] = values[index]));
+          rows.push(row as Row);
+        }
         return rows;
       }),
     // As in expo-sqlite, a nested call fails on BEGIN and rolls the outer transaction back.
@@ -121,6 +130,7 @@ export function createFakeDatabase(): FakeDatabase {
       connection.exec('PRAGMA foreign_keys = OFF');
     },
     exportBytes: () => preserveForeignKeys(() => connection.export()),
+    close: () => connection.close(),
     loadBytes(bytes) {
       preserveForeignKeys(() => {
         connection.close();
