@@ -60,7 +60,6 @@ export function ConfirmDialog({
           role="alertdialog"
           aria-modal
           aria-label={title}
-          aria-live="polite"
           onAccessibilityEscape={onCancel}
           className="w-full max-w-sm shrink overflow-hidden rounded-hero border border-border bg-card"
         >

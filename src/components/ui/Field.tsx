@@ -25,7 +25,7 @@ export function Field({ label, error, hint, className, children }: FieldProps): 
       </Text>
       {children}
       {error ? (
-        <View aria-live="polite" className="flex-row items-center gap-1.5 px-1">
+        <View className="flex-row items-center gap-1.5 px-1">
           <Icon name="alert-circle" size={16} tone="danger" />
           <Text role="alert" variant="caption" weight="medium" tone="danger" className="flex-1">
             {error}

@@ -43,7 +43,6 @@ export function Notice({
 
   return (
     <View
-      aria-live={isAlert ? 'polite' : undefined}
       className={cx('flex-row items-start gap-2.5 rounded-tile px-3.5 py-3', tintBackgroundClasses[tint], className)}
     >
       <Icon name={icon} size={20} tone={tint} />

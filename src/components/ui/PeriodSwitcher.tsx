@@ -32,7 +32,7 @@ export function PeriodSwitcher({
         disabled={previousDisabled}
         onPress={onPrevious}
       />
-      <View aria-live="polite" className="flex-1">
+      <View collapsable={false} aria-live="polite" className="flex-1">
         <Text role="heading" variant="strong" className="text-center">
           {title}
         </Text>

@@ -23,7 +23,6 @@ export function Pill({ label, tint = 'success', icon, role, className }: PillPro
 
   return (
     <View
-      aria-live={isAlert ? 'polite' : undefined}
       className={cx(
         'max-w-full flex-row items-center gap-1.5 rounded-tile px-2.5 py-1',
         tintBackgroundClasses[tint],

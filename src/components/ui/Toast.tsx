@@ -26,7 +26,7 @@ export function Toast({ message, tone }: ToastProps): ReactElement {
 
   return (
     <Animated.View entering={FadeInDown.duration(motion.fadeDurationMs)} style={{ maxWidth: CONTENT_MAX_WIDTH }}>
-      <View aria-live="polite" className="flex-row items-center gap-2.5 rounded-hero bg-foreground py-3 pl-3 pr-5">
+      <View className="flex-row items-center gap-2.5 rounded-hero bg-foreground py-3 pl-3 pr-5">
         <View className={cx('rounded-full p-1', badgeClass)}>
           <Icon name={icon} size={16} tone={iconTone} />
         </View>

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Speaks each new `message` on iOS, which has no live regions. Pair it with `aria-live` for Android. */
+/**
+ * Has the screen reader speak each new `message`. `aria-live` is no substitute: iOS has no live regions, and on Android
+ * `Text` ignores the prop and a collapsable `View` has no native children to report.
+ */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
+    if (message) AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 }
