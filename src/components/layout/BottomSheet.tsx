@@ -1,15 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/Backdrop';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { CONTENT_MAX_WIDTH } from '@/theme/tokens';
 
 import { DialogHost } from './DialogHost';
+import { SheetBody } from './SheetBody';
 import { SheetDismissContext } from './SheetDismissContext';
 import { useSheetTransition } from './useSheetTransition';
 
@@ -32,7 +34,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** The root of a route with `presentation: 'transparentModal'` and `animation: 'none'`. */
+/** The root of a route with `presentation: 'transparentModal'`. */
 export function BottomSheet({ header, footer, dialog, children }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -40,6 +42,9 @@ export function BottomSheet({ header, footer, dialog, children }: BottomSheetPro
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isBodyScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // Above the keyboard of a short window, the header and the footer would leave no room for the focused input.
+  const isBodyOnly = useIsShortWindow() && isKeyboardVisible;
 
   return (
     // On Android, gestures in a modal route need their own root view.
@@ -66,18 +71,14 @@ export function BottomSheet({ header, footer, dialog, children }: BottomSheetPro
                   style={{ paddingBottom: insets.bottom }}
                 >
                   <View className="my-2.5 h-1 w-9 self-center rounded-full bg-muted/30" />
-                  {header ? <View className="px-sheet-gutter pb-2">{header}</View> : null}
-                  <ScrollView
-                    tabIndex={0}
-                    alwaysBounceVertical={false}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerClassName="gap-3 px-sheet-gutter pb-3"
+                  {header && !isBodyOnly ? <View className="px-sheet-gutter pb-2">{header}</View> : null}
+                  <SheetBody
                     onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
                     onContentSizeChange={(_width, height) => setContentHeight(height)}
                   >
                     {children}
-                  </ScrollView>
-                  {footer ? <View className="gap-1 px-sheet-gutter pb-3 pt-1">{footer}</View> : null}
+                  </SheetBody>
+                  {footer && !isBodyOnly ? <View className="gap-1 px-sheet-gutter pb-3 pt-1">{footer}</View> : null}
                 </View>
               </Animated.View>
             </GestureDetector>

@@ -5,6 +5,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollInsetContext } from '@/components/ui/ScrollInsetContext';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
+import { spacing } from '@/theme/tokens';
 
 import { DialogHost } from './DialogHost';
 
@@ -34,6 +36,9 @@ export function Screen({ header, footer, tabBar, dialog, scrollable = true, chil
   const [footerHeight, setFooterHeight] = useState(0);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const scrollInset = footer || tabBar ? 0 : insets.bottom;
+  // A short window has room only for the focused input, so its footer stays behind the keyboard.
+  const isShortWindow = useIsShortWindow();
+  const caretOffset = isShortWindow ? spacing.gutter : (footer ? footerHeight : 0) + CARET_BOTTOM_OFFSET;
 
   return (
     <DialogHost dialog={dialog}>
@@ -45,7 +50,7 @@ export function Screen({ header, footer, tabBar, dialog, scrollable = true, chil
         {scrollable ? (
           <KeyboardAwareScrollView
             tabIndex={0}
-            bottomOffset={(footer ? footerHeight : 0) + CARET_BOTTOM_OFFSET}
+            bottomOffset={caretOffset}
             keyboardShouldPersistTaps="handled"
             style={{ flex: 1 }}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: scrollInset }}
@@ -58,7 +63,7 @@ export function Screen({ header, footer, tabBar, dialog, scrollable = true, chil
           </ScrollInsetContext.Provider>
         )}
         {footer ? (
-          <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <KeyboardStickyView enabled={!isShortWindow} offset={{ opened: insets.bottom }}>
             <View
               className={cx(COLUMN_CLASSES, 'gap-1 bg-background px-gutter pb-3 pt-2')}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

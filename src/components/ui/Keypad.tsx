@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const keyRows = [
   ['1', '2', '3'],
@@ -16,16 +17,23 @@ const keyRows = [
 
 export type KeypadKey = (typeof keyRows)[number][number];
 
+const shortWindowKeyRows = [
+  ['1', '2', '3', '4', '5', 'backspace'],
+  ['6', '7', '8', '9', '0', 'decimal'],
+] as const;
+
 const COMPACT_WINDOW_HEIGHT = 720;
 
 const keyLayouts = {
   round: {
     regular: { keyStyle: { width: 76, height: 76 }, rowGap: 14, columnGap: 18 },
     compact: { keyStyle: { width: 56, height: 56 }, rowGap: 8, columnGap: 22 },
+    short: { keyStyle: { width: 56, height: 56 }, rowGap: 8, columnGap: 12 },
   },
   wide: {
     regular: { keyStyle: { width: '31.5%', height: 54 }, rowGap: 8, columnGap: 0 },
     compact: { keyStyle: { width: '31.5%', height: 44 }, rowGap: 6, columnGap: 0 },
+    short: { keyStyle: { width: '15.5%', height: 44 }, rowGap: 6, columnGap: 0 },
   },
 } as const;
 
@@ -40,15 +48,17 @@ interface KeypadProps {
 export function Keypad({ variant, onKeyPress, decimalSeparator, disabled }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const rows = isShortWindow ? shortWindowKeyRows : keyRows;
   const size = windowHeight < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular';
-  const { keyStyle, rowGap, columnGap } = keyLayouts[variant][size];
+  const { keyStyle, rowGap, columnGap } = keyLayouts[variant][isShortWindow ? 'short' : size];
   const keyLabels: Partial<Record<KeypadKey, string>> = {
     decimal: t('common.decimalPoint'),
     backspace: t('common.deleteDigit'),
   };
 
   function renderKey(key: KeypadKey): ReactElement {
-    if (key === 'decimal' && !decimalSeparator) return <View key={key} style={keyStyle} />;
+    if (key === 'decimal' && !decimalSeparator) return <View key={key} className="shrink" style={keyStyle} />;
 
     return (
       <PressableScale
@@ -56,7 +66,7 @@ export function Keypad({ variant, onKeyPress, decimalSeparator, disabled }: Keyp
         aria-label={keyLabels[key] ?? key}
         disabled={disabled}
         onPress={() => onKeyPress(key)}
-        className="items-center justify-center rounded-full border border-border bg-card active:bg-field"
+        className="shrink items-center justify-center rounded-full border border-border bg-card active:bg-field"
         style={keyStyle}
       >
         {key === 'backspace' ? (
@@ -72,7 +82,7 @@ export function Keypad({ variant, onKeyPress, decimalSeparator, disabled }: Keyp
 
   return (
     <View className="self-stretch" style={{ rowGap }}>
-      {keyRows.map((row) => (
+      {rows.map((row) => (
         <View
           key={row[0]}
           className={cx('flex-row', variant === 'round' ? 'justify-center' : 'justify-between')}
