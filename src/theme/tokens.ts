@@ -27,6 +27,9 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   heading: 2,
 };
 
+/** A header does not scroll, so larger text in it would crowd out the content. */
+export const HEADER_MAX_FONT_SCALE = 1.4;
+
 export const motion = {
   pressScale: 0.97,
   fadeDurationMs: 180,

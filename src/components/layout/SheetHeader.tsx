@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/tokens';
 
 import { useSheetDismiss } from './SheetDismissContext';
 
@@ -21,11 +22,11 @@ export function SheetHeader({ title, subtitle, leading }: SheetHeaderProps): Rea
     <View className="flex-row items-center gap-3">
       {leading}
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={3}>
+        <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={2}>
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

@@ -7,9 +7,9 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-/** `trailing` wraps onto its own line when it would leave the title less than this width. */
+/** `trailing` and then `leading` wrap onto their own lines when they would leave the title less than this width. */
 const MIN_TITLE_WIDTH = 88;
-const ROW_CLASSES = 'min-h-control flex-row items-center gap-3 px-3.5 py-3';
+const ROW_CLASSES = 'min-h-control flex-row flex-wrap content-center items-center gap-x-3 gap-y-1.5 px-3.5 py-3';
 
 interface ListRowProps {
   title: string;
@@ -37,24 +37,27 @@ export function ListRow({
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const titleStyle = { flexBasis: MIN_TITLE_WIDTH * fontScale };
 
   const content = (
     <>
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-        <View className="shrink grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
-          <Text variant="strong" tone={titleTone}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone="muted">
-              {subtitle}
+      <View className="shrink grow flex-row items-center gap-3" style={titleStyle}>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+          <View className="shrink grow" style={titleStyle}>
+            <Text variant="strong" tone={titleTone}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" tone="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing ? <View className="max-w-full flex-row flex-wrap items-center gap-2">{trailing}</View> : null}
         </View>
-        {trailing ? <View className="max-w-full flex-row flex-wrap items-center gap-2">{trailing}</View> : null}
+        {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
       </View>
-      {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );
 

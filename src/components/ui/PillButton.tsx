@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { HEADER_MAX_FONT_SCALE } from '@/theme/tokens';
+
 import { Icon, type IconName } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
@@ -18,7 +20,7 @@ export function PillButton({ icon, label, ...pressableProps }: PillButtonProps):
       {...pressableProps}
     >
       <Icon name={icon} size={17} />
-      <Text weight="bold" maxFontSizeMultiplier={1.4}>
+      <Text weight="bold" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
         {label}
       </Text>
     </PressableScale>
