@@ -5,25 +5,33 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBackButton } from '@/components/ui/useAndroidBackButton';
+import { HEADER_MAX_FONT_SCALE } from '@/theme/tokens';
 
 interface HeaderProps {
   title?: string;
   /** An `IconButton` at the right edge. */
   action?: ReactNode;
-  /** Replaces `navigation.goBack`, for a screen with several steps. */
+  /** Replaces `navigation.goBack` and Android's back button, for a screen with several steps. */
   onBack?: () => void;
 }
 
 export function Header({ title, action, onBack }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useAndroidBackButton(onBack);
 
   return (
     <View className="flex-row items-center gap-2 px-gutter pb-3 pt-2">
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? (() => navigation.goBack())} />
       <View className="flex-1">
         {title ? (
-          <Text variant="heading" numberOfLines={2} className="text-center">
+          <Text
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            className="text-center"
+          >
             {title}
           </Text>
         ) : null}

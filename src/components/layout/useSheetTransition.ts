@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemoveContext, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -45,6 +45,7 @@ export function useSheetTransition(): SheetTransition {
       return;
     }
 
+    Keyboard.dismiss();
     translateY.set(
       withTiming(windowHeight, { duration: motion.fadeDurationMs }, (isFinished) => {
         if (isFinished) scheduleOnRN(removeRoute);

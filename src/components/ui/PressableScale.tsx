@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { cx } from 'class-variance-authority';
 import { type ReactElement, useContext } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
@@ -21,6 +22,7 @@ export function PressableScale({
   // NativeWind's motion-safe variant never matches on phones.
   const isMotionReduced = useReducedMotion();
   const reportInput = useContext(UserInputContext);
+  const navigation = useContext(NavigationContext);
 
   return (
     <Pressable
@@ -33,6 +35,9 @@ export function PressableScale({
         className,
       )}
       onPress={(event) => {
+        // A route still receives touches while it loses focus, so a double tap would navigate twice.
+        if (navigation && !navigation.isFocused()) return;
+
         reportInput?.();
         onPress?.(event);
       }}

@@ -1,6 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import { cx } from 'class-variance-authority';
-import { useContext, useState, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useEffect, useState, type ReactElement, type Ref } from 'react';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@/theme/useThemeColors';
 
@@ -37,6 +38,10 @@ export function TextField({
   const colors = useThemeColors();
   const reportInput = useContext(UserInputContext);
   const [isFocused, setIsFocused] = useState(false);
+  const navigation = useContext(NavigationContext);
+
+  // An input can keep the focus beneath a new route, whose content the keyboard would then cover.
+  useEffect(() => navigation?.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
   return (
     <Field label={label} error={error} hint={hint} className={className}>
