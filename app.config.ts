@@ -12,7 +12,7 @@ const UNUSED_PERMISSIONS = [
 ];
 
 export default function createAppConfig(): ExpoConfig {
-  // A development build needs INTERNET to load its bundle from Metro.
+  // A development build needs the network to load its bundle from Metro.
   const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
   return {
@@ -28,8 +28,13 @@ export default function createAppConfig(): ExpoConfig {
       buildNumber: '1',
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      // Expo otherwise registers the bundle identifier as a URL scheme.
-      infoPlist: { CFBundleURLTypes: [] },
+      infoPlist: {
+        // Expo otherwise registers the bundle identifier as a URL scheme.
+        CFBundleURLTypes: [],
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopmentBuild },
+      },
+      // `pod install` adds the required-reason APIs that the native modules declare.
+      privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
     },
     android: {
       package: APPLICATION_ID,
@@ -45,6 +50,8 @@ export default function createAppConfig(): ExpoConfig {
       },
     },
     plugins: [
+      // The text is English only, and Android would mirror the layout and the keypad in a right-to-left locale.
+      ['expo-localization', { supportsRTL: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

@@ -31,6 +31,13 @@ it('registers no URL scheme', () => {
   expect(ios?.infoPlist?.CFBundleURLTypes).toEqual([]);
 });
 
+it('has no App Transport Security exception by default', () => {
+  expect(createAppConfig().ios?.infoPlist?.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: false,
+  });
+});
+
 it('omits the Face ID usage description', () => {
   expect(createAppConfig().plugins).toContainEqual(['expo-secure-store', { faceIDPermission: false }]);
 });
