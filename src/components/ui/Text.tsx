@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { maxFontScales, typography, type TextVariant } from '@/theme/tokens';
 import { toneColorNames, type Tone } from '@/theme/tones';
@@ -22,18 +22,22 @@ export function Text({
   tone = 'neutral',
   weight,
   tabular = false,
+  maxFontSizeMultiplier = maxFontScales[variant],
   style,
   ...textProps
 }: TextProps): ReactElement {
   const colors = useThemeColors();
   const isHeading = headingVariants.includes(variant) && !tabular;
+  // Android scales lineHeight past maxFontSizeMultiplier, so capped text uses the font's own line height.
+  const isScaleCapped = PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? Infinity);
+  const lineHeight = isScaleCapped ? undefined : typography[variant].lineHeight;
 
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
-        { ...typography[variant], color: colors[toneColorNames[tone]] },
+        { ...typography[variant], lineHeight, color: colors[toneColorNames[tone]] },
         weight && { fontWeight: fontWeights[weight] },
         tabular && { fontVariant: ['tabular-nums'] },
         style,
