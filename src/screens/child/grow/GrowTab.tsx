@@ -9,13 +9,26 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
+import { MAX_BALANCE_CENTS } from '@/domain/money';
 import { countDoublingDays } from '@/domain/projection';
+import type { Child } from '@/domain/types';
 import { useAllowanceLabel } from '@/hooks/useAllowanceLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { SavingsOverview } from '@/services/savings';
 
 import { CompactSavingsCard } from '../CompactSavingsCard';
 import { ProjectionCard } from './ProjectionCard';
+
+/** Returns `null` while the balance earns interest. */
+function getNoInterestReason(child: Child): 'maximumBalance' | 'zeroRate' | 'zeroBalance' | null {
+  if (child.balanceCents === MAX_BALANCE_CENTS) {
+    return 'maximumBalance';
+  }
+  if (child.annualRateBasisPoints === 0) {
+    return 'zeroRate';
+  }
+  return child.balanceCents === 0 ? 'zeroBalance' : null;
+}
 
 export function GrowTab({ overview }: { overview: SavingsOverview }): ReactElement {
   const { t } = useTranslation();
@@ -24,25 +37,27 @@ export function GrowTab({ overview }: { overview: SavingsOverview }): ReactEleme
   const { child } = overview;
   const allowanceLabel = useAllowanceLabel(child);
   const [includesAllowance, setIncludesAllowance] = useState(false);
-  const doublingDays = countDoublingDays(child.annualRateBasisPoints);
-  const isEarningInterest = child.balanceCents > 0 && child.annualRateBasisPoints > 0;
-  const emptyStateKey = child.annualRateBasisPoints === 0 ? 'zeroRate' : 'zeroBalance';
+  const noInterestReason = getNoInterestReason(child);
+  const canIncludeAllowance = allowanceLabel !== null && noInterestReason !== 'maximumBalance';
+  const canDouble = child.balanceCents > 0 && 2 * child.balanceCents <= MAX_BALANCE_CENTS;
+  const doublingDays = canDouble ? countDoublingDays(child.annualRateBasisPoints) : null;
 
   return (
     <ScrollView contentContainerClassName="gap-3 px-gutter pb-4">
       <CompactSavingsCard overview={overview} />
-      {isEarningInterest || includesAllowance ? (
+      {noInterestReason === null || includesAllowance ? (
         <ProjectionCard child={child} includesAllowance={includesAllowance} />
       ) : (
-        <Card>
+        <Card padded={false} className="py-1">
           <EmptyState
-            title={t(`grow.${emptyStateKey}.title`)}
-            message={t(`grow.${emptyStateKey}.message`, { rate: formatRate(child.annualRateBasisPoints) })}
+            compact
+            title={t(`grow.${noInterestReason}.title`)}
+            message={t(`grow.${noInterestReason}.message`, { rate: formatRate(child.annualRateBasisPoints) })}
           />
         </Card>
       )}
       <ListCard>
-        {allowanceLabel !== null && (
+        {canIncludeAllowance && (
           <ListRow
             leading={<IconTile icon="calendar" tint="info" />}
             title={t('grow.includeAllowance')}

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type AccessibilityActionEvent, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { HORIZON_MONTH_STOPS } from '@/domain/projection';
@@ -13,6 +13,7 @@ import { formatHorizon } from './formatHorizon';
 
 const LAST_STOP_INDEX = HORIZON_MONTH_STOPS.length - 1;
 const END_STOPS = [Math.min(...HORIZON_MONTH_STOPS), Math.max(...HORIZON_MONTH_STOPS)];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface HorizonSliderProps {
   horizonMonths: number;
@@ -24,6 +25,8 @@ export function HorizonSlider({ horizonMonths, onChange }: HorizonSliderProps): 
   const { haptics } = useRuntime();
   const colors = useThemeColors();
   const stopIndex = HORIZON_MONTH_STOPS.indexOf(horizonMonths);
+  // Constant during a drag: an intermediate `value` that arrives after the release would pull the thumb back.
+  const [restingIndex, setRestingIndex] = useState(stopIndex);
 
   function selectStop(newStopIndex: number): void {
     const newHorizonMonths = HORIZON_MONTH_STOPS[Math.round(newStopIndex)];
@@ -33,30 +36,50 @@ export function HorizonSlider({ horizonMonths, onChange }: HorizonSliderProps): 
     }
   }
 
+  function commitStop(newStopIndex: number): void {
+    selectStop(newStopIndex);
+    setRestingIndex(newStopIndex);
+  }
+
+  function commitAdjacentStop({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    commitStop(actionName === 'increment' ? Math.min(stopIndex + 1, LAST_STOP_INDEX) : Math.max(stopIndex - 1, 0));
+  }
+
   return (
-    <View>
-      <Slider
-        accessibilityLabel={t('grow.slider')}
-        accessibilityValue={{ text: formatHorizon(horizonMonths, t) }}
-        aria-valuenow={stopIndex}
-        minimumValue={0}
-        maximumValue={LAST_STOP_INDEX}
-        step={1}
-        value={stopIndex}
-        tapToSeek
-        thumbSize={28}
-        thumbTintColor={colors.primary}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.switchTrack}
-        style={{ height: spacing.touch }}
-        onValueChange={selectStop}
-      />
-      <View aria-hidden className="flex-row justify-between">
-        {END_STOPS.map((stopMonths) => (
-          <Text key={stopMonths} variant="caption" tone="muted">
-            {formatHorizon(stopMonths, t)}
-          </Text>
-        ))}
+    // The native iOS slider receives no label and speaks a percentage, so screen readers operate this view.
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={t('grow.slider')}
+      aria-valuemin={0}
+      aria-valuemax={LAST_STOP_INDEX}
+      aria-valuenow={stopIndex}
+      aria-valuetext={formatHorizon(horizonMonths, t)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={commitAdjacentStop}
+    >
+      <View aria-hidden>
+        <Slider
+          minimumValue={0}
+          maximumValue={LAST_STOP_INDEX}
+          step={1}
+          value={restingIndex}
+          tapToSeek
+          thumbSize={28}
+          thumbTintColor={colors.primary}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.switchTrack}
+          style={{ height: spacing.touch }}
+          onValueChange={selectStop}
+          onSlidingComplete={commitStop}
+        />
+        <View className="flex-row justify-between">
+          {END_STOPS.map((stopMonths) => (
+            <Text key={stopMonths} variant="caption" tone="muted">
+              {formatHorizon(stopMonths, t)}
+            </Text>
+          ))}
+        </View>
       </View>
     </View>
   );

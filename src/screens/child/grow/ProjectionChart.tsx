@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +12,6 @@ import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { typography } from '@/theme/tokens';
 
 import { createProjectionGeometry, findNearestPointIndex, PLOT_HEIGHT } from './projectionGeometry';
-import { ProjectionLegend } from './ProjectionLegend';
 import { ProjectionPlot } from './ProjectionPlot';
 
 const AXIS_CHARACTER_WIDTH = 8.5;
@@ -24,29 +23,38 @@ interface ProjectionChartProps {
   today: LocalDate;
   /** Spoken by screen readers. */
   summary: string;
+  touchedPoint: ProjectionPoint | undefined;
+  /** Receives the index of the point under the finger, and `null` on release. */
+  onTouch: (pointIndex: number | null) => void;
 }
 
-/** The marker, the date and the legend show the touched point, and the last point otherwise. */
-export function ProjectionChart({ points, today, summary }: ProjectionChartProps): ReactElement | null {
+/** The marker is on the touched point, and on the last point otherwise. */
+export function ProjectionChart({
+  points,
+  today,
+  summary,
+  touchedPoint,
+  onTouch,
+}: ProjectionChartProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatCompactMoney, formatDate } = useFormatters();
   const { width, onLayout } = useMeasuredWidth();
-  const [touchX, setTouchX] = useState<number | null>(null);
 
   const geometry = createProjectionGeometry(points, width);
-  const markedPoint = points.at(touchX === null ? -1 : findNearestPointIndex(geometry, points.length, touchX));
-  if (!markedPoint) {
+  const lastPoint = points.at(-1);
+  if (!lastPoint) {
     return null;
   }
 
   const ticks = geometry.ticksCents.map((cents) => ({ label: formatCompactMoney(cents), y: geometry.yScale(cents) }));
   const axisWidth = Math.max(...ticks.map(({ label }) => label.length), 4) * AXIS_CHARACTER_WIDTH + 4;
+  const reportTouch = ({ x }: { x: number }): void => onTouch(findNearestPointIndex(geometry, points.length, x));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
-    .onBegin(({ x }) => setTouchX(x))
-    .onUpdate(({ x }) => setTouchX(x))
-    .onFinalize(() => setTouchX(null));
+    .onBegin(reportTouch)
+    .onUpdate(reportTouch)
+    .onFinalize(() => onTouch(null));
 
   return (
     <View accessible role="img" aria-label={summary}>
@@ -67,7 +75,12 @@ export function ProjectionChart({ points, today, summary }: ProjectionChartProps
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={{ flex: 1, height: PLOT_HEIGHT }} onLayout={onLayout}>
             {width > 0 && (
-              <ProjectionPlot points={points} markedPoint={markedPoint} geometry={geometry} width={width} />
+              <ProjectionPlot
+                points={points}
+                markedPoint={touchedPoint ?? lastPoint}
+                geometry={geometry}
+                width={width}
+              />
             )}
           </View>
         </GestureDetector>
@@ -76,15 +89,10 @@ export function ProjectionChart({ points, today, summary }: ProjectionChartProps
         <Text variant="caption" tone="muted">
           {t('time.now')}
         </Text>
-        <Text
-          variant="caption"
-          tone={touchX === null ? 'muted' : 'success'}
-          weight={touchX === null ? 'regular' : 'bold'}
-        >
-          {formatDate(addLocalDays(today, markedPoint.dayOffset), touchX === null ? 'shortMonthYear' : 'medium')}
+        <Text variant="caption" tone="muted">
+          {formatDate(addLocalDays(today, lastPoint.dayOffset), 'shortMonthYear')}
         </Text>
       </View>
-      <ProjectionLegend point={markedPoint} />
     </View>
   );
 }

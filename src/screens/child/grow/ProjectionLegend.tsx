@@ -3,36 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
-import type { ProjectionPoint } from '@/domain/projection';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-export function ProjectionLegend({ point }: { point: ProjectionPoint }): ReactElement {
+export function ProjectionLegend(): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
   const colors = useThemeColors();
   const series = [
-    { label: t('grow.withInterest'), cents: point.withInterestCents, tone: 'success', dashes: undefined },
-    { label: t('grow.withoutInterest'), cents: point.withoutInterestCents, tone: 'muted', dashes: '5 4' },
-  ] as const;
+    { label: t('grow.withInterest'), color: colors.success },
+    { label: t('grow.withoutInterest'), color: colors.muted, dashes: '5 4' },
+  ];
 
   return (
-    <View className="mt-2 flex-row gap-2">
-      {series.map(({ label, cents, tone, dashes }) => (
-        <View key={label} className="flex-1">
-          <View className="flex-row items-center justify-center gap-1.5">
-            <Svg width={14} height={4}>
-              <Line x1={0} x2={14} y1={2} y2={2} stroke={colors[tone]} strokeWidth={2.5} strokeDasharray={dashes} />
-            </Svg>
-            <Text variant="caption" tone="muted" className="shrink">
-              {label}
-            </Text>
-          </View>
-          <Figure variant="strong" tone={tone}>
-            {formatMoney(cents)}
-          </Figure>
+    <View aria-hidden className="mt-1 flex-row flex-wrap justify-center gap-x-4">
+      {series.map(({ label, color, dashes }) => (
+        <View key={label} className="max-w-full flex-row items-center gap-1.5">
+          <Svg width={14} height={4}>
+            <Line x1={0} x2={14} y1={2} y2={2} stroke={color} strokeWidth={2.5} strokeDasharray={dashes} />
+          </Svg>
+          <Text variant="caption" tone="muted" className="shrink">
+            {label}
+          </Text>
         </View>
       ))}
     </View>

@@ -40,7 +40,14 @@ export function ProjectionPlot({ points, markedPoint, geometry, width }: Project
         strokeWidth={3}
         strokeLinecap="round"
       />
-      <Line x1={markerX} x2={markerX} y1={markerY} y2={yScale(0)} stroke={colors.success} strokeOpacity={0.3} />
+      <Line
+        x1={markerX}
+        x2={markerX}
+        y1={markerY}
+        y2={yScale(markedPoint.withoutInterestCents)}
+        stroke={colors.success}
+        strokeOpacity={0.3}
+      />
       <Circle cx={markerX} cy={markerY} r={6} fill={colors.success} stroke={colors.card} strokeWidth={2} />
     </Svg>
   );

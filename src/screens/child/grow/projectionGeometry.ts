@@ -2,10 +2,12 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 import type { ProjectionPoint } from '@/domain/projection';
 
-export const PLOT_HEIGHT = 148;
+export const PLOT_HEIGHT = 136;
 /** Room for the marker at the plot's edges. */
 const PLOT_PADDING = 9;
 const APPROXIMATE_TICK_COUNT = 3;
+/** The least span of the vertical axis, as a share of its lowest value. It keeps compact tick labels distinct. */
+const MIN_SPAN_SHARE = 0.03;
 
 export interface ProjectionGeometry {
   xScale: ScaleLinear<number, number>;
@@ -13,15 +15,22 @@ export interface ProjectionGeometry {
   ticksCents: number[];
 }
 
+/** The vertical axis starts near the balance, because from zero a month of interest is thinner than the line. */
 export function createProjectionGeometry(points: ProjectionPoint[], width: number): ProjectionGeometry {
   const horizonDays = Math.max(...points.map((point) => point.dayOffset));
-  const maxCents = Math.max(...points.map((point) => point.withInterestCents), 1);
-  const yScale = scaleLinear([0, maxCents], [PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING]);
+  const minCents = Math.min(...points.map((point) => point.withoutInterestCents));
+  const growthCents = Math.max(...points.map((point) => point.withInterestCents)) - minCents;
+  // One cent for each tick keeps the ticks whole.
+  const spanCents = Math.max(growthCents, minCents * MIN_SPAN_SHARE, APPROXIMATE_TICK_COUNT);
+  const yScale = scaleLinear()
+    .domain([minCents, minCents + spanCents])
+    .range([PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING])
+    .nice(APPROXIMATE_TICK_COUNT);
 
   return {
     xScale: scaleLinear([0, horizonDays], [PLOT_PADDING, width - PLOT_PADDING]).clamp(true),
     yScale,
-    ticksCents: yScale.ticks(APPROXIMATE_TICK_COUNT).filter(Number.isInteger),
+    ticksCents: yScale.ticks(APPROXIMATE_TICK_COUNT),
   };
 }
 
