@@ -1,32 +1,51 @@
 import { MONTHS_PER_YEAR } from './dates';
+import { MAX_BALANCE_CENTS } from './money';
 import { projectBalanceCents } from './projection';
 import type { Child } from './types';
 
-const EXAMPLE_BALANCE_CENTS = 10_000;
-const EXAMPLE_RATE_BASIS_POINTS = 1000;
+type Savings = Pick<Child, 'balanceCents' | 'annualRateBasisPoints'>;
+
+export const LESSON_YEARS = { first: 1, middle: 5, last: 10 };
+
+const EXAMPLE: Savings = { balanceCents: 10_000, annualRateBasisPoints: 1000 };
 const SPENDING_OPTIONS_CENTS = [100, 200, 500, 1000, 2000];
 const SPENDING_OPTION_COUNT = 3;
 
 /** The values that the interest explainer teaches with. */
-export interface InterestLesson {
-  balanceCents: number;
-  annualRateBasisPoints: number;
-  /** Whether an example replaces a balance or rate that earns nothing in a year. */
+export interface InterestLesson extends Savings {
+  /** Whether an example replaces the child's balance, rate or both. */
   isExample: boolean;
 }
 
-export function projectYears(balanceCents: number, annualRateBasisPoints: number, yearCount: number): number {
-  return projectBalanceCents({ balanceCents, annualRateBasisPoints, horizonMonths: yearCount * MONTHS_PER_YEAR });
+export function projectYears(savings: Savings, yearCount: number): number {
+  return projectBalanceCents({ ...savings, horizonMonths: yearCount * MONTHS_PER_YEAR });
 }
 
-export function createInterestLesson(child: Pick<Child, 'balanceCents' | 'annualRateBasisPoints'>): InterestLesson {
-  const annualRateBasisPoints = child.annualRateBasisPoints || EXAMPLE_RATE_BASIS_POINTS;
-  const isBalanceEarning = projectYears(child.balanceCents, annualRateBasisPoints, 1) > child.balanceCents;
-  return {
-    balanceCents: isBalanceEarning ? child.balanceCents : EXAMPLE_BALANCE_CENTS,
-    annualRateBasisPoints,
-    isExample: !isBalanceEarning || child.annualRateBasisPoints === 0,
-  };
+/** Returns the interest earned during one year, where `year` 1 starts today. */
+export function projectYearInterestCents(savings: Savings, year: number): number {
+  return projectYears(savings, year) - projectYears(savings, year - 1);
+}
+
+/** The explainer states that the yearly interest rises and that the balance doubles. */
+function canIllustrateLesson(savings: Savings): boolean {
+  const firstCents = projectYearInterestCents(savings, LESSON_YEARS.first);
+  const middleCents = projectYearInterestCents(savings, LESSON_YEARS.middle);
+  const lastCents = projectYearInterestCents(savings, LESSON_YEARS.last);
+  const largestBalanceCents = Math.max(projectYears(savings, LESSON_YEARS.last), 2 * savings.balanceCents);
+  return (
+    firstCents > 0 && middleCents > firstCents && lastCents > middleCents && largestBalanceCents < MAX_BALANCE_CENTS
+  );
+}
+
+/** Keeps the child's own balance and rate wherever they can illustrate the lesson. */
+export function createInterestLesson({ balanceCents, annualRateBasisPoints }: Savings): InterestLesson {
+  const exampleLesson = { ...EXAMPLE, isExample: true };
+  const candidates = [
+    { balanceCents, annualRateBasisPoints, isExample: false },
+    { ...exampleLesson, annualRateBasisPoints },
+    { ...exampleLesson, balanceCents },
+  ];
+  return candidates.find(canIllustrateLesson) ?? exampleLesson;
 }
 
 /** Returns round amounts below the balance, followed by the whole balance. */

@@ -5,31 +5,26 @@ import type { InterestLesson } from '@/domain/interestLesson';
 import { countDoublingDays } from '@/domain/projection';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { FULL_COIN_SIZE, GrowthComparison } from './GrowthComparison';
+import { GrowthScene } from './GrowthScene';
 import { StepLayout } from './StepLayout';
 
 export function DoublingStep({ lesson }: { lesson: InterestLesson }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatDuration, formatRate } = useFormatters();
-  const { balanceCents, annualRateBasisPoints } = lesson;
-  const doublingDays = countDoublingDays(annualRateBasisPoints);
+  const { formatDuration } = useFormatters();
+  const doublingDays = countDoublingDays(lesson.annualRateBasisPoints);
 
   if (doublingDays === null) {
     return null;
   }
   const duration = formatDuration(doublingDays);
   return (
-    <StepLayout
-      title={t('explainer.doubling.title')}
-      message={t('explainer.doubling.message', { rate: formatRate(annualRateBasisPoints), duration })}
-    >
-      <GrowthComparison
-        before={{ label: t('time.today'), amountCents: balanceCents, coinSizes: [FULL_COIN_SIZE] }}
-        after={{
-          label: t('explainer.after', { duration }),
-          amountCents: 2 * balanceCents,
-          coinSizes: [FULL_COIN_SIZE, FULL_COIN_SIZE],
-        }}
+    <StepLayout title={t('explainer.doubling.title')} message={t('explainer.doubling.message')}>
+      <GrowthScene
+        stages={[
+          { label: t('time.today'), amountCents: lesson.balanceCents, mascotScales: [1] },
+          { label: t('explainer.after', { duration }), amountCents: 2 * lesson.balanceCents, mascotScales: [1, 1] },
+        ]}
+        conclusion={t('explainer.doubling.conclusion', { duration })}
       />
     </StepLayout>
   );

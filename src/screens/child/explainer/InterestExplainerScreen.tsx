@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { createInterestLesson } from '@/domain/interestLesson';
@@ -24,6 +25,7 @@ export function InterestExplainerScreen({ navigation, route }: ScreenProps<'Inte
   const { formatMoney, formatRate } = useFormatters();
   const lesson = createInterestLesson(useServiceQuery(getChild, route.params.childId));
   const [stepNumber, setStepNumber] = useState(1);
+  const closeExplainer = (): void => navigation.goBack();
 
   return (
     <Screen
@@ -31,13 +33,14 @@ export function InterestExplainerScreen({ navigation, route }: ScreenProps<'Inte
         <Header
           title={t('explainer.title')}
           onBack={stepNumber > 1 ? () => setStepNumber(stepNumber - 1) : undefined}
+          action={stepNumber > 1 && <IconButton icon="close" label={t('common.close')} onPress={closeExplainer} />}
         />
       }
       footer={
         stepNumber < STEP_COUNT ? (
           <Button label={t('explainer.next')} onPress={() => setStepNumber(stepNumber + 1)} />
         ) : (
-          <Button label={t('explainer.done')} onPress={() => navigation.goBack()} />
+          <Button label={t('explainer.done')} onPress={closeExplainer} />
         )
       }
     >

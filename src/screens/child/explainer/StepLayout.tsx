@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 
@@ -16,18 +15,16 @@ export function StepLayout({ title, message, children }: StepLayoutProps): React
   useAnnouncement(title);
 
   return (
-    <View className="grow justify-center gap-5 py-2">
-      <View aria-live="polite" className="gap-2 px-2">
+    <View className="grow justify-center gap-4">
+      <View aria-live="polite" className="gap-1.5">
         <Text variant="title" className="text-center">
           {title}
         </Text>
-        <Text variant="strong" weight="regular" tone="muted" className="text-center">
+        <Text variant="strong" weight="regular" className="max-w-xs self-center text-center">
           {message}
         </Text>
       </View>
-      <Card variant="hero" className="gap-4">
-        {children}
-      </Card>
+      {children}
     </View>
   );
 }
