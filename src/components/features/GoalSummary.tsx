@@ -42,6 +42,7 @@ export function GoalSummary({ goalProgress, onPress }: GoalSummaryProps): ReactE
   return (
     <View>
       <ListRow
+        aria-label={`${goal.name}, ${subtitle}`}
         leading={<EmojiTile emoji={goal.emoji} tint={isReached ? 'success' : 'neutral'} />}
         title={goal.name}
         subtitle={subtitle}

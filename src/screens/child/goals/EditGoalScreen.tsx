@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/features/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
 import { goalFormSchema } from '@/domain/schemas/goal';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSubmitMutation } from '@/hooks/useServiceMutation';
@@ -47,6 +48,7 @@ export function EditGoalScreen({ navigation, route }: ScreenProps<'EditGoal'>): 
         )
       }
     >
+      {goal.state === 'requested' && <Notice icon="time" message={t('goals.editCancelsRequest')} />}
       <GoalFields control={form.control} />
       <Button
         variant="dangerText"
