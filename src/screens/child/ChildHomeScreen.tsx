@@ -1,36 +1,27 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChildAvatar } from '@/components/features/ChildAvatar';
 import { SwitchProfileButton } from '@/components/features/SwitchProfileButton';
 import { HomeHeader } from '@/components/layout/HomeHeader';
 import { Screen } from '@/components/layout/Screen';
-import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/types';
-import { recordChildVisit } from '@/services/earnings';
 import { getSavingsOverview } from '@/services/savings';
 
 import { type ChildTab, ChildTabBar } from './ChildTabBar';
 import { ChoresTab } from './chores/ChoresTab';
 import { GrowTab } from './grow/GrowTab';
 import { MoneyTab } from './MoneyTab';
+import { useEarningsSummary } from './useEarningsSummary';
 import { MyWorkTab } from './work/MyWorkTab';
 
-export function ChildHomeScreen({ navigation, route }: ScreenProps<'ChildHome'>): ReactElement {
+export function ChildHomeScreen({ route }: ScreenProps<'ChildHome'>): ReactElement {
   const { t } = useTranslation();
   const { childId } = route.params;
   const overview = useServiceQuery(getSavingsOverview, childId);
   const [tab, setTab] = useState<ChildTab>('chores');
-
-  const { mutate: recordVisit } = useServiceMutation(recordChildVisit, {
-    onSuccess: (summary) => {
-      if (summary) {
-        navigation.navigate('EarningsSummary', { summary });
-      }
-    },
-  });
-  useEffect(() => recordVisit(childId), [childId, recordVisit]);
+  useEarningsSummary(childId);
 
   return (
     <Screen

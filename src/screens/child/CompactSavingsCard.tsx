@@ -30,7 +30,12 @@ export function CompactSavingsCard({ overview }: { overview: SavingsOverview }):
           </Text>
         )}
       </View>
-      <Sparkline balancesCents={balanceHistoryCents} color={child.color} height={48} className="w-1/4" />
+      <Sparkline
+        balancesCents={balanceHistoryCents}
+        color={child.color}
+        height={48}
+        className="w-1/5 min-[360px]:w-1/4"
+      />
     </Card>
   );
 }

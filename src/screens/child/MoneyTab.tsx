@@ -21,7 +21,9 @@ export function MoneyTab({ overview }: { overview: SavingsOverview }): ReactElem
           <GoalsSection childId={childId} />
         </>
       }
-      emptyState={<EmptyState title={t('childHome.emptyLedger.title')} message={t('childHome.emptyLedger.message')} />}
+      emptyState={
+        <EmptyState compact title={t('childHome.emptyLedger.title')} message={t('childHome.emptyLedger.message')} />
+      }
     />
   );
 }
