@@ -3,7 +3,7 @@ import type { Occurrence } from './occurrences';
 import type { LocalDate } from './types';
 
 export const OFFER_PERIODS = ['today', 'overdue', 'upcoming'] as const;
-type OfferPeriod = (typeof OFFER_PERIODS)[number];
+export type OfferPeriod = (typeof OFFER_PERIODS)[number];
 
 /** One chore's claimable days within one period. */
 export interface ChoreOffer {
