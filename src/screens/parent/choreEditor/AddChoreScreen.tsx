@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/features/forms/FormScreen';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { ChoreSuggestion } from '@/domain/choreSuggestions';
 import { getWeekday } from '@/domain/dates';
 import { choreFormSchema, type ChoreFormValues } from '@/domain/schemas/chore';
@@ -13,14 +14,18 @@ import { createChore } from '@/services/chores';
 
 import { DEFAULT_CHORE_EMOJI } from './choreEmojis';
 import { ChoreFields } from './ChoreFields';
+import { normalizeRotation } from './rotation';
 import { SuggestionChips } from './SuggestionChips';
+
+const TEXT_FIELD_NAMES = ['title', 'description', 'rewardCents'] as const;
 
 export function AddChoreScreen({ route }: ScreenProps<'AddChore'>): ReactElement {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormatters();
   const { startDate, suggestion: initialSuggestion } = route.params;
+  const [pendingSuggestion, setPendingSuggestion] = useState<ChoreSuggestion | null>(null);
 
-  function applySuggestion(values: ChoreFormValues, suggestion: ChoreSuggestion): ChoreFormValues {
+  function mergeSuggestion(values: ChoreFormValues, suggestion: ChoreSuggestion): ChoreFormValues {
     return { ...values, ...suggestion, rewardCents: formatAmountInput(suggestion.rewardCents) };
   }
 
@@ -38,24 +43,48 @@ export function AddChoreScreen({ route }: ScreenProps<'AddChore'>): ReactElement
   };
   const form = useForm({
     resolver: zodResolver(choreFormSchema),
-    defaultValues: initialSuggestion ? applySuggestion(emptyValues, initialSuggestion) : emptyValues,
+    defaultValues: initialSuggestion ? mergeSuggestion(emptyValues, initialSuggestion) : emptyValues,
   });
+  const [prefilledValues, setPrefilledValues] = useState(emptyValues);
+
+  function applySuggestion(suggestion: ChoreSuggestion): void {
+    const values = mergeSuggestion(form.getValues(), suggestion);
+    form.reset(values, { keepDefaultValues: true });
+    setPrefilledValues(values);
+    setPendingSuggestion(null);
+  }
+
+  function selectSuggestion(suggestion: ChoreSuggestion): void {
+    const values = form.getValues();
+    const hasTypedText = TEXT_FIELD_NAMES.some((name) => values[name] !== '' && values[name] !== prefilledValues[name]);
+    if (hasTypedText) {
+      setPendingSuggestion(suggestion);
+    } else {
+      applySuggestion(suggestion);
+    }
+  }
 
   return (
     <FormScreen
       title={t('choreEditor.addTitle')}
       form={form}
-      saveInput={createChore}
+      saveInput={(context, input) => createChore(context, normalizeRotation(input))}
       successMessage={t('choreEditor.posted')}
+      dialog={
+        pendingSuggestion && (
+          <ConfirmDialog
+            icon="bulb"
+            title={t('choreEditor.replaceText.title')}
+            message={t('choreEditor.replaceText.message', { title: pendingSuggestion.title })}
+            confirmLabel={t('choreEditor.replaceText.confirm')}
+            cancelLabel={t('choreEditor.replaceText.cancel')}
+            onConfirm={() => applySuggestion(pendingSuggestion)}
+            onCancel={() => setPendingSuggestion(null)}
+          />
+        )
+      }
     >
-      {!initialSuggestion && (
-        <SuggestionChips
-          control={form.control}
-          onSelect={(suggestion) =>
-            form.reset(applySuggestion(form.getValues(), suggestion), { keepDefaultValues: true })
-          }
-        />
-      )}
+      {!initialSuggestion && <SuggestionChips control={form.control} onSelect={selectSuggestion} />}
       <ChoreFields control={form.control} />
     </FormScreen>
   );

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/features/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { getWeekday } from '@/domain/dates';
 import { choreFormSchema } from '@/domain/schemas/chore';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -14,13 +15,17 @@ import { useShowToast } from '@/hooks/useShowToast';
 import type { ScreenProps } from '@/navigation/types';
 import { getChore, setChoreArchived, updateChore } from '@/services/chores';
 
+import { ArchivedNotice } from './ArchivedNotice';
 import { ChoreFields } from './ChoreFields';
+import { normalizeRotation } from './rotation';
 
 export function EditChoreScreen({ navigation, route }: ScreenProps<'EditChore'>): ReactElement {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormatters();
   const showToast = useShowToast();
   const chore = useServiceQuery(getChore, route.params.choreId);
+  const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
 
   const form = useForm({
     resolver: zodResolver(choreFormSchema),
@@ -30,28 +35,60 @@ export function EditChoreScreen({ navigation, route }: ScreenProps<'EditChore'>)
       weekdays: chore.weekdays.length > 0 ? chore.weekdays : [getWeekday(chore.startDate)],
     },
   });
+  const { isDirty } = form.formState;
+
   const archiving = useServiceMutation(setChoreArchived, {
     once: true,
     onSuccess: () => {
-      showToast(chore.archived ? t('chores.restore.done') : t('choreEditor.archived'));
-      navigation.goBack();
+      showToast(t('choreEditor.archived'));
+      form.reset();
+      setIsClosing(true);
     },
   });
+
+  // The discard guard blocks going back until the reset form has rendered.
+  useEffect(() => {
+    if (isClosing) {
+      navigation.goBack();
+    }
+  }, [isClosing, navigation]);
+
+  function archiveChore(): void {
+    setIsConfirmingArchive(false);
+    archiving.mutate(chore.id, true);
+  }
 
   return (
     <FormScreen
       title={t('choreEditor.editTitle')}
       form={form}
-      saveInput={(context, input) => updateChore(context, chore.id, input)}
+      saveInput={(context, input) => updateChore(context, chore.id, normalizeRotation(input))}
       successMessage={t('choreEditor.saved')}
+      dialog={
+        isConfirmingArchive && (
+          <ConfirmDialog
+            icon="archive"
+            title={t('choreEditor.archiveUnsaved.title')}
+            message={t('choreEditor.archiveUnsaved.message', { title: chore.title })}
+            confirmLabel={t('choreEditor.archiveUnsaved.confirm')}
+            cancelLabel={t('common.discard.cancel')}
+            destructive
+            onConfirm={archiveChore}
+            onCancel={() => setIsConfirmingArchive(false)}
+          />
+        )
+      }
     >
+      {chore.archived && !isClosing && <ArchivedNotice choreId={chore.id} />}
       <ChoreFields control={form.control} />
-      <Button
-        variant={chore.archived ? 'text' : 'dangerText'}
-        icon="archive-outline"
-        label={chore.archived ? t('choreEditor.restore') : t('choreEditor.archive')}
-        onPress={() => archiving.mutate(chore.id, !chore.archived)}
-      />
+      {!chore.archived && (
+        <Button
+          variant="dangerText"
+          icon="archive-outline"
+          label={t('choreEditor.archive')}
+          onPress={isDirty ? () => setIsConfirmingArchive(true) : archiveChore}
+        />
+      )}
     </FormScreen>
   );
 }

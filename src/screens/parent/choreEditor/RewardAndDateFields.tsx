@@ -1,6 +1,6 @@
 import { cx } from 'class-variance-authority';
 import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -21,8 +21,10 @@ export function RewardAndDateFields({ control }: { control: ChoreFormControl }):
   const { formatRelativeDate } = useFormatters();
   const { field: startDate } = useController({ control, name: 'startDate' });
   const { field: weekdays } = useController({ control, name: 'weekdays' });
+  const recurrence = useWatch({ control, name: 'recurrence' });
   const [openMonth, setOpenMonth] = useState<YearMonth | null>(null);
   const isOpen = openMonth !== null;
+  const dateLabel = recurrence === 'none' ? t('choreEditor.date') : t('choreEditor.startDate');
 
   function togglePicker(): void {
     Keyboard.dismiss();
@@ -42,12 +44,12 @@ export function RewardAndDateFields({ control }: { control: ChoreFormControl }):
     <>
       <View className="flex-row gap-2.5">
         <AmountField control={control} name="rewardCents" label={t('choreEditor.reward')} className="flex-1" />
-        <Field label={t('choreEditor.date')} className="flex-1">
+        <Field label={dateLabel} className="flex-1">
           <PressableScale
-            aria-label={`${t('choreEditor.date')}, ${formatRelativeDate(startDate.value)}`}
+            aria-label={`${dateLabel}, ${formatRelativeDate(startDate.value)}`}
             aria-expanded={isOpen}
             className={cx(
-              'min-h-[54px] flex-row items-center gap-2 rounded-input border bg-card px-3',
+              'min-h-[54px] flex-row items-center gap-2 rounded-input border bg-card pl-3 pr-1',
               isOpen ? 'border-primary-text' : 'border-border',
             )}
             onPress={togglePicker}

@@ -7,41 +7,40 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import { Toggle } from '@/components/ui/Toggle';
 import { MAX_CLAIMS_PER_OCCURRENCE } from '@/domain/schemas/chore';
-import { useChoreLabels } from '@/hooks/useChoreLabels';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
+import { formatList } from '@/i18n/formatList';
 import { listChildren } from '@/services/children';
 
+import { isRotationActive, MIN_ROTATION_SIZE } from './rotation';
 import type { ChoreFormControl } from './types';
-
-const MIN_ROTATION_SIZE = 2;
 
 /** How several children share one chore: by taking turns, or by a number of claims for each occurrence. */
 export function SharingOptions({ control }: { control: ChoreFormControl }): ReactElement {
   const { t } = useTranslation();
-  const { formatChildNames } = useChoreLabels();
-  const childIds = useServiceQuery(listChildren).map((child) => child.id);
+  const children = useServiceQuery(listChildren);
   const recurrence = useWatch({ control, name: 'recurrence' });
   const { field: mode } = useController({ control, name: 'assignmentMode' });
   const { field: assignees } = useController({ control, name: 'assignees' });
   const { field: maxClaims } = useController({ control, name: 'maxClaims' });
-  const isRotation = mode.value === 'rotation';
-  const canRotate = recurrence !== 'none' && childIds.length >= MIN_ROTATION_SIZE;
+  const isRotation = isRotationActive({ assignmentMode: mode.value, assignees: assignees.value, recurrence });
+  const canRotate = recurrence !== 'none' && children.length >= MIN_ROTATION_SIZE;
+  const namesInTurnOrder = assignees.value.flatMap((id) => children.find((child) => child.id === id)?.name ?? []);
 
   function setRotation(isEnabled: boolean): void {
     if (isEnabled && assignees.value.length < MIN_ROTATION_SIZE) {
-      assignees.onChange([...new Set([...assignees.value, ...childIds])]);
+      assignees.onChange([...new Set([...assignees.value, ...children.map((child) => child.id)])]);
     }
     mode.onChange(isEnabled ? 'rotation' : 'specific');
   }
 
   return (
     <ListCard>
-      {(canRotate || isRotation) && (
+      {canRotate && (
         <ListRow
           title={t('choreEditor.rotation')}
           subtitle={
             isRotation
-              ? t('choreEditor.rotationOrder', { names: formatChildNames(assignees.value, 'and') })
+              ? t('choreEditor.rotationOrder', { names: formatList(namesInTurnOrder, 'and', t) })
               : t('choreEditor.rotationHint')
           }
           trailing={<Toggle label={t('choreEditor.rotation')} value={isRotation} onChange={setRotation} />}

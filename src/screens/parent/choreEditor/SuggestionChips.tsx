@@ -14,11 +14,14 @@ interface SuggestionChipsProps {
   onSelect: (suggestion: ChoreSuggestion) => void;
 }
 
-export function SuggestionChips({ control, onSelect }: SuggestionChipsProps): ReactElement {
+export function SuggestionChips({ control, onSelect }: SuggestionChipsProps): ReactElement | null {
   const { t } = useTranslation();
   const suggestions = useChoreSuggestions();
   const title = useWatch({ control, name: 'title' });
 
+  if (suggestions.length === 0) {
+    return null;
+  }
   return (
     <View role="radiogroup" aria-label={t('choreEditor.ideas')} className="-mx-gutter">
       <ScrollView
