@@ -11,14 +11,15 @@ import { useFormatters } from './useFormatters';
 import { useServiceQuery } from './useServiceQuery';
 
 const SHORTEST_MONTH_DAYS = 28;
+const MAX_LISTED_NAMES = 3;
 
 interface ChoreLabels {
-  /** `Mia or Leo` */
+  /** `Mia or Leo`, or `Mia, Leo and 6 others` */
   formatChildNames: (childIds: string[], conjunction: 'and' | 'or') => string;
   /** `Every Tue, Thu and Sat` */
   describeSchedule: (schedule: ChoreSchedule) => string;
-  /** `Any child`, `Mia or Leo` or `Mia and Leo take turns` */
-  describeAssignment: (assignment: Pick<Chore, 'assignmentMode' | 'assignees'>) => string;
+  /** `Any child`, `Mia or Leo`, `Mia and Leo` or `Mia and Leo take turns` */
+  describeAssignment: (assignment: Pick<Chore, 'assignmentMode' | 'assignees' | 'maxClaims'>) => string;
 }
 
 export function useChoreLabels(): ChoreLabels {
@@ -29,7 +30,12 @@ export function useChoreLabels(): ChoreLabels {
 
   function formatChildNames(childIds: string[], conjunction: 'and' | 'or'): string {
     const names = childIds.flatMap((childId) => children.find((child) => child.id === childId)?.name ?? []);
-    return formatList(names, conjunction, t);
+    if (names.length <= MAX_LISTED_NAMES) {
+      return formatList(names, conjunction, t);
+    }
+    const listedNames = names.slice(0, MAX_LISTED_NAMES - 1);
+    const remainder = t('chores.otherChildren', { count: names.length - listedNames.length });
+    return formatList([...listedNames, remainder], conjunction, t);
   }
 
   function describeSchedule({ recurrence, startDate, weekdays }: ChoreSchedule): string {
@@ -56,7 +62,7 @@ export function useChoreLabels(): ChoreLabels {
     formatChildNames,
     describeSchedule,
     describeAssignment: (assignment) => {
-      const { assignmentMode, assignees } = assignment;
+      const { assignmentMode, assignees, maxClaims } = assignment;
       if (assignmentMode === 'all') {
         return t('chores.anyChild');
       }
@@ -66,7 +72,7 @@ export function useChoreLabels(): ChoreLabels {
       if (assignmentMode === 'rotation' && assignees.length > 1) {
         return t('chores.takingTurns', { names: formatChildNames(assignees, 'and') });
       }
-      return formatChildNames(assignees, 'or');
+      return formatChildNames(assignees, maxClaims < assignees.length ? 'or' : 'and');
     },
   };
 }

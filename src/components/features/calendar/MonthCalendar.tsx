@@ -50,7 +50,7 @@ export function MonthCalendar({
       {buildMonthGrid(month, weekStart).map((week, rowIndex) => (
         <View key={rowIndex} className="flex-row">
           {week.map((date, columnIndex) => (
-            <View key={columnIndex} className="flex-1">
+            <View key={columnIndex} testID="calendar-cell" className="flex-1">
               {date !== null && (
                 <CalendarDay
                   date={date}

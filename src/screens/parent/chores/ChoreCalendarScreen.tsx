@@ -15,7 +15,7 @@ import { listDayOccurrences } from '@/services/occurrences';
 
 import { AddChoreButton } from './AddChoreButton';
 import { ChoreCalendar } from './ChoreCalendar';
-import { NoChoresState } from './NoChoresState';
+import { EmptyDay } from './EmptyDay';
 import { OccurrenceRow } from './OccurrenceRow';
 
 export function ChoreCalendarScreen({ navigation }: ScreenProps<'ChoreCalendar'>): ReactElement {
@@ -51,9 +51,7 @@ export function ChoreCalendarScreen({ navigation }: ScreenProps<'ChoreCalendar'>
         ]}
         getItemKey={(occurrence) => occurrence.chore.id}
         renderRow={(occurrence) => <OccurrenceRow occurrence={occurrence} />}
-        ListFooterComponent={
-          occurrences.length === 0 ? <NoChoresState title={t('chores.emptyDay')} startDate={date} /> : null
-        }
+        ListFooterComponent={occurrences.length === 0 ? <EmptyDay date={date} /> : null}
       />
     </Screen>
   );

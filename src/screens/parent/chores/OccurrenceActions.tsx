@@ -6,15 +6,20 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { Occurrence } from '@/domain/occurrences';
-import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { useSubmitMutation } from '@/hooks/useServiceMutation';
+import { useShowToast } from '@/hooks/useShowToast';
 import { restoreOccurrence, skipOccurrence } from '@/services/chores';
 
 export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showToast = useShowToast();
   const { chore, date, status } = occurrence;
   const isSkipped = status === 'skipped';
-  const skipToggle = useServiceMutation(isSkipped ? restoreOccurrence : skipOccurrence, { errorDisplay: 'inline' });
+  const skipToggle = useSubmitMutation(isSkipped ? restoreOccurrence : skipOccurrence, () => {
+    navigation.goBack();
+    showToast(isSkipped ? t('chores.skipUndone') : t('chores.skipDone'));
+  });
 
   return (
     <View className="gap-2">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isUnassigned } from '@/domain/assignment';
+import { groupByKey } from '@/domain/collections';
 import { countRemainingClaims, type Occurrence } from '@/domain/occurrences';
 import { useChoreLabels } from '@/hooks/useChoreLabels';
 import { joinDetails } from '@/i18n/formatList';
@@ -30,12 +31,14 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): React
       return t('chores.unassigned.label');
     }
     const eligibleIds = assignees.filter((childId) => claims.every((claim) => claim.childId !== childId));
-    return eligibleIds.length === 0 ? '' : joinDetails(formatChildNames(eligibleIds, 'or'), t('chores.notClaimed'));
+    const names = formatChildNames(eligibleIds, count < eligibleIds.length ? 'or' : 'and');
+    return eligibleIds.length === 0 ? '' : joinDetails(names, t('chores.notClaimed'));
   }
 
-  const claimLines = claims.map((claim) =>
-    joinDetails(formatChildNames([claim.childId], 'and'), t(`chores.claimStates.${claim.state}`)),
-  );
+  const claimLines = [...groupByKey(claims, (claim) => claim.state)].map(([state, stateClaims]) => {
+    const childIds = stateClaims.map((claim) => claim.childId);
+    return joinDetails(formatChildNames(childIds, 'and'), t(`chores.claimStates.${state}`));
+  });
   const scheduledStatus = isUnassigned(chore) ? 'unassigned' : 'active';
 
   return (
