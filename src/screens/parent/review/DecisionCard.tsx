@@ -16,6 +16,7 @@ interface DecisionCardProps {
   subtitle: string;
   amount: string;
   refuseLabel: string;
+  approveDisabled?: boolean;
   onRefuse: () => void;
   onApprove: () => void;
   /** Shown above the buttons. */
@@ -29,6 +30,7 @@ export function DecisionCard({
   subtitle,
   amount,
   refuseLabel,
+  approveDisabled,
   onRefuse,
   onApprove,
   children,
@@ -66,6 +68,7 @@ export function DecisionCard({
             label={t('review.approve')}
             aria-label={t('review.decisionLabel', { action: t('review.approve'), title, name: child.name })}
             className="grow-[2]"
+            disabled={approveDisabled}
             onPress={onApprove}
           />
         </View>

@@ -37,6 +37,7 @@ export function PurchaseRequestCard({ request, onApproved }: PurchaseRequestCard
       subtitle={joinDetails(child.name, t('review.asksToBuy'))}
       amount={formatters.formatSignedMoney(-priceCents)}
       refuseLabel={t('review.decline.action')}
+      approveDisabled={Boolean(balanceError)}
       onRefuse={() => navigation.navigate('DeclinePurchase', { goalId: request.id })}
       onApprove={() => approval.mutate(request.id)}
     >

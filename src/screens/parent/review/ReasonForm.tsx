@@ -28,6 +28,13 @@ export function ReasonForm({ decision, childId, subject, saveReason }: ReasonFor
   const form = useForm({ resolver: zodResolver(reasonFormSchema), defaultValues: { reason: '' } });
   const { field: reasonField } = useController({ control: form.control, name: 'reason' });
   const commonReasons = t(`review.${decision}.reasons`, { returnObjects: true });
+  const reasonLines = reasonField.value.split('\n');
+
+  /** Replaces an earlier common reason, and keeps the lines that the parent typed. */
+  function selectCommonReason(reason: string): void {
+    const typedLines = reasonLines.filter((line) => line.trim() !== '' && !commonReasons.includes(line));
+    reasonField.onChange([...typedLines, reason].join('\n'));
+  }
 
   return (
     <FormSheet
@@ -56,8 +63,8 @@ export function ReasonForm({ decision, childId, subject, saveReason }: ReasonFor
         label={t('review.commonReasons')}
         layout="wrap"
         options={commonReasons.map((reason) => ({ value: reason, label: reason }))}
-        selectedValues={[reasonField.value]}
-        onSelect={reasonField.onChange}
+        selectedValues={reasonLines}
+        onSelect={selectCommonReason}
       />
     </FormSheet>
   );
