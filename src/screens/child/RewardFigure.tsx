@@ -12,11 +12,12 @@ interface RewardFigureProps {
 
 export function RewardFigure({ label, amountCents }: RewardFigureProps): ReactElement {
   const { formatMoney } = useFormatters();
+  const amount = formatMoney(amountCents);
 
   return (
-    <View accessible className="items-center pt-2">
+    <View accessible role="group" aria-label={`${label} ${amount}`} className="items-center pt-2">
       <Text tone="muted">{label}</Text>
-      <Figure tone="success">{formatMoney(amountCents)}</Figure>
+      <Figure tone="success">{amount}</Figure>
     </View>
   );
 }

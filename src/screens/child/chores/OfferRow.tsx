@@ -10,7 +10,6 @@ import { Pill } from '@/components/ui/Pill';
 import type { ChoreOffer } from '@/domain/choreOffers';
 import { countRemainingClaims } from '@/domain/occurrences';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/i18n/formatList';
 
 interface OfferRowProps {
   childId: string;
@@ -27,13 +26,13 @@ export function OfferRow({ childId, offer }: OfferRowProps): ReactElement {
 
   function describeOffer(): string {
     if (period !== 'today') {
-      return joinDetails(dateLabel, dates.length > 1 && t('work.moreDays', { count: dates.length - 1 }));
+      return dates.length > 1 ? t(`work.severalDays.${period}`, { date: dateLabel }) : dateLabel;
     }
     if (chore.assignmentMode === 'rotation') {
       return t('work.yourTurn');
     }
-    if (assignees !== 'all' && assignees.length === 1) {
-      return t('work.justForYou');
+    if (assignees !== 'all' && assignees.length <= chore.maxClaims) {
+      return assignees.length === 1 ? t('work.justForYou') : t('work.savedForYou');
     }
     return chore.maxClaims > 1
       ? t('chores.spotsLeft', { count: countRemainingClaims(occurrence) })

@@ -14,6 +14,8 @@ import type { ClaimState } from '@/domain/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Tint } from '@/theme/tones';
 
+import { ClaimedChoreDetails } from './ClaimedChoreDetails';
+
 const AMOUNT_PILL_PROPS: Partial<Record<ClaimState, { tint: Tint; icon: IconName }>> = {
   invoiced: { tint: 'info', icon: 'time' },
   approved: { tint: 'success', icon: 'checkmark-circle' },
@@ -24,15 +26,17 @@ export function ClaimRow({ claim }: { claim: ClaimDetails }): ReactElement {
   const navigation = useNavigation();
   const { formatMoney, formatRelativeDate } = useFormatters();
   const { id: claimId, state, choreTitle } = claim;
-  const openInvoice = (): void => navigation.navigate('SendInvoice', { claimId });
+  const dateLabel = formatRelativeDate(claim.occurrenceDate);
+  const amount = formatMoney(claim.amountCents);
 
   return (
     <View>
       <ListRow
+        aria-label={`${choreTitle}, ${dateLabel}, ${amount}`}
         leading={<EmojiTile emoji={claim.choreEmoji} />}
         title={choreTitle}
-        subtitle={formatRelativeDate(claim.occurrenceDate)}
-        trailing={<Pill label={formatMoney(claim.amountCents)} {...AMOUNT_PILL_PROPS[state]} />}
+        subtitle={dateLabel}
+        trailing={<Pill label={amount} {...AMOUNT_PILL_PROPS[state]} />}
       />
       {state === 'rejected' && (
         <View className="gap-3 px-3.5 pb-3.5">
@@ -41,29 +45,11 @@ export function ClaimRow({ claim }: { claim: ClaimDetails }): ReactElement {
             size="compact"
             label={t('work.invoice.resend')}
             aria-label={`${t('work.invoice.resend')}, ${choreTitle}`}
-            onPress={openInvoice}
+            onPress={() => navigation.navigate('SendInvoice', { claimId })}
           />
         </View>
       )}
-      {state === 'claimed' && (
-        <View className="flex-row flex-wrap-reverse gap-2 px-3.5 pb-3.5">
-          <Button
-            size="compact"
-            variant="secondary"
-            label={t('work.unclaim.action')}
-            aria-label={`${t('work.unclaim.action')}, ${choreTitle}`}
-            className="grow"
-            onPress={() => navigation.navigate('Unclaim', { claimId })}
-          />
-          <Button
-            size="compact"
-            label={t('work.invoice.action')}
-            aria-label={`${t('work.invoice.action')}, ${choreTitle}`}
-            className="max-w-full grow-[4]"
-            onPress={openInvoice}
-          />
-        </View>
-      )}
+      {state === 'claimed' && <ClaimedChoreDetails claim={claim} />}
     </View>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardSectionList } from '@/components/ui/CardSectionList';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { listChildClaims } from '@/services/claims';
 import type { SavingsOverview } from '@/services/savings';
 
 import { CompactSavingsCard } from '../CompactSavingsCard';
+import { TabEmptyState } from '../TabEmptyState';
 import { ClaimRow } from './ClaimRow';
 
 const SECTION_STATES = ['rejected', 'claimed', 'invoiced', 'approved'] as const;
@@ -34,7 +34,7 @@ export function MyWorkTab({ overview, onFindChore }: MyWorkTabProps): ReactEleme
       getItemKey={(claim) => claim.id}
       renderRow={(claim) => <ClaimRow claim={claim} />}
       ListEmptyComponent={
-        <EmptyState
+        <TabEmptyState
           title={t('work.empty.title')}
           message={t('work.empty.message')}
           action={{ label: t('work.empty.action'), icon: 'sparkles', onPress: onFindChore }}

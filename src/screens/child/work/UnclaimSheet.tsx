@@ -5,21 +5,20 @@ import { BottomSheet } from '@/components/layout/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { IconHeading } from '@/components/ui/IconHeading';
 import { SubmitButton } from '@/components/ui/SubmitButton';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useSubmitMutation } from '@/hooks/useServiceMutation';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/types';
 import { cancelClaim, getClaim } from '@/services/claims';
 
-import { ChoreSheetHeader } from '../ChoreSheetHeader';
-
 export function UnclaimSheet({ navigation, route }: ScreenProps<'Unclaim'>): ReactElement {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const claim = useServiceQuery(getClaim, route.params.claimId);
   const cancellation = useSubmitMutation(cancelClaim, () => navigation.goBack());
 
   return (
     <BottomSheet
-      header={<ChoreSheetHeader emoji={claim.choreEmoji} title={claim.choreTitle} date={claim.occurrenceDate} />}
       footer={
         <>
           <SubmitButton
@@ -31,7 +30,11 @@ export function UnclaimSheet({ navigation, route }: ScreenProps<'Unclaim'>): Rea
         </>
       }
     >
-      <IconHeading icon="arrow-undo" title={t('work.unclaim.title')} message={t('work.unclaim.message')} />
+      <IconHeading
+        icon="arrow-undo"
+        title={t('work.unclaim.title')}
+        message={t('work.unclaim.message', { title: claim.choreTitle, amount: formatMoney(claim.amountCents) })}
+      />
     </BottomSheet>
   );
 }
