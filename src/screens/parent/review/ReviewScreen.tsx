@@ -1,29 +1,24 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Confetti } from '@/components/ui/Confetti';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { useShowToast } from '@/hooks/useShowToast';
-import { useToday } from '@/hooks/useToday';
-import type { ScreenProps } from '@/navigation/types';
 import { getReviewQueue } from '@/services/review';
 
 import { ApproveAllDialog } from './ApproveAllDialog';
-import { InvoiceCard } from './InvoiceCard';
-import { PurchaseRequestCard } from './PurchaseRequestCard';
+import { ReviewList } from './ReviewList';
 import { useTouchSuppression } from './useTouchSuppression';
 
-export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
+export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const showToast = useShowToast();
-  const today = useToday();
   const queue = useServiceQuery(getReviewQueue);
   const { isSuppressed, suppressTouches } = useTouchSuppression();
   const [isConfirmingAll, setIsConfirmingAll] = useState(false);
@@ -55,25 +50,7 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
         )
       }
     >
-      <FlatList
-        data={[...queue.invoices, ...queue.purchaseRequests]}
-        initialNumToRender={5}
-        contentContainerClassName="grow gap-3 px-gutter pb-4"
-        renderItem={({ item }) =>
-          'priceCents' in item ? (
-            <PurchaseRequestCard request={item} onApproved={handleApproved} />
-          ) : (
-            <InvoiceCard invoice={item} onApproved={handleApproved} />
-          )
-        }
-        ListEmptyComponent={
-          <EmptyState
-            title={t('review.empty.title')}
-            message={t('review.empty.message')}
-            action={{ label: t('chores.add'), onPress: () => navigation.navigate('AddChore', { startDate: today }) }}
-          />
-        }
-      />
+      <ReviewList queue={queue} onApproved={handleApproved} />
       {approvalCount > 0 && <Confetti key={approvalCount} />}
       {isSuppressed && <View collapsable={false} className="absolute inset-0" />}
     </Screen>
