@@ -9,6 +9,7 @@ import { useChoreLabels } from '@/hooks/useChoreLabels';
 import { joinDetails } from '@/i18n/formatList';
 
 import { ChoreRow } from './ChoreRow';
+import { getDisplayedRewardCents } from './getDisplayedRewardCents';
 
 export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): React
 
   return (
     <ChoreRow
-      chore={chore}
+      chore={{ ...chore, rewardCents: getDisplayedRewardCents(occurrence) }}
       subtitle={[...claimLines, describeAvailability()].filter(Boolean).join('\n')}
       status={status === 'scheduled' ? scheduledStatus : 'inactive'}
       onPress={() => navigation.navigate('Occurrence', { choreId: chore.id, occurrenceDate: date })}

@@ -20,6 +20,7 @@ import { listChildren } from '@/services/children';
 import { getOccurrence } from '@/services/occurrences';
 
 import { type ClaimAction, ClaimActionDialog } from './ClaimActionDialog';
+import { getDisplayedRewardCents } from './getDisplayedRewardCents';
 import { OccurrenceActions } from './OccurrenceActions';
 import { ParticipantRow } from './ParticipantRow';
 
@@ -58,7 +59,7 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
         <SheetHeader
           leading={<EmojiTile emoji={chore.emoji} tint="primary" />}
           title={chore.title}
-          subtitle={joinDetails(formatRelativeDate(date), formatMoney(chore.rewardCents))}
+          subtitle={joinDetails(formatRelativeDate(date), formatMoney(getDisplayedRewardCents(occurrence)))}
         />
       }
       footer={<OccurrenceActions occurrence={occurrence} />}

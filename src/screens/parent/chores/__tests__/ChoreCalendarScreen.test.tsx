@@ -75,6 +75,25 @@ describe('day list', () => {
     expect(screen.getByText(/^(Mia and Leo|Leo and Mia) · Claimed\sAny child · 1 spot left$/)).toBeOnTheScreen();
   });
 
+  it('abbreviates more than three names', async () => {
+    const { platform, context } = await createTestFamily();
+    const assignees = ['Mia', 'Leo', 'Zoe', 'Bo'].map((name) => addChild(context, { name }));
+    addChore(context, { assignmentMode: 'specific', assignees });
+
+    await openCalendar(platform);
+
+    expect(screen.getByText('Mia, Leo or 2 others · Not claimed')).toBeOnTheScreen();
+  });
+
+  it('shows the invoiced amount after the reward is edited', async () => {
+    const { platform, context } = await createTestFamily();
+    updateChore(context, addInvoice(context, addChild(context)).choreId, { rewardCents: 100 });
+
+    await openCalendar(platform);
+
+    expect(getControl('button', 'Walk the dog, Mia · Invoice sent, $2.50')).toBeOnTheScreen();
+  });
+
   it('prefills the editor from a suggestion while the family has no chores', async () => {
     const { platform, context } = await createTestFamily();
     addChild(context);
