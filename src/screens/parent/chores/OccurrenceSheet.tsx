@@ -68,7 +68,7 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
       {chore.description !== '' && <Text tone="muted">{chore.description}</Text>}
       {noticeKey !== null && <Notice message={t(`chores.notices.${noticeKey}`)} />}
       {participants.length > 0 && (
-        <ListCard>
+        <ListCard className="mt-1">
           {participants.map(({ child, claim }) => (
             <ParticipantRow key={child.id} child={child} claim={claim} onAction={setAction} />
           ))}

@@ -8,12 +8,12 @@ import { EmojiTile } from '@/components/ui/EmojiTile';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { MAX_CHORE_DESCRIPTION_LENGTH, MAX_CHORE_TITLE_LENGTH } from '@/domain/schemas/chore';
+import { MAX_CHORE_TITLE_LENGTH } from '@/domain/schemas/chore';
 
 import { CHORE_EMOJIS } from './choreEmojis';
 import type { ChoreFormControl } from './types';
 
-export function DescriptionFields({ control }: { control: ChoreFormControl }): ReactElement {
+export function TitleFields({ control }: { control: ChoreFormControl }): ReactElement {
   const { t } = useTranslation();
   const { field: emoji } = useController({ control, name: 'emoji' });
   const [isGridOpen, setIsGridOpen] = useState(false);
@@ -47,14 +47,6 @@ export function DescriptionFields({ control }: { control: ChoreFormControl }): R
       {isGridOpen && (
         <EmojiGrid label={t('choreEditor.emoji')} emojis={CHORE_EMOJIS} value={emoji.value} onChange={selectEmoji} />
       )}
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('choreEditor.description')}
-        placeholder={t('choreEditor.descriptionPlaceholder')}
-        maxLength={MAX_CHORE_DESCRIPTION_LENGTH}
-        multiline
-      />
     </>
   );
 }
