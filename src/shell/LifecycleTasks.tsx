@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
 import type { LocalDate } from '@/domain/types';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useToday } from '@/hooks/useToday';
 import { runAccrual } from '@/services/accrual';
 import { getToday } from '@/services/context';
 
-import { useAppStateListener } from './useAppStateListener';
 import { useClockCheck } from './useClockCheck';
 
 /** Runs accrual on launch, on return to the foreground, at midnight, and when an import changes `lastAccrualDate`. */

@@ -14,7 +14,7 @@ function openServiceContext(platform: Platform): ServiceContext {
   try {
     return createServiceContext(platform);
   } catch (cause) {
-    throw new DatabaseOpenError('The database could not be opened or migrated', { cause });
+    throw new DatabaseOpenError(`The database could not be opened or migrated: ${String(cause)}`, { cause });
   }
 }
 

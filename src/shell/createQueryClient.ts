@@ -2,6 +2,12 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/domain/errors';
 
+/**
+ * Short, because a mutation's arguments can be a PIN or a whole backup. Not 0, because React Query polls at this
+ * interval for as long as a mutation outlives its screen.
+ */
+const MUTATION_GC_TIME_MS = 1000;
+
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     // A refused write also invalidates, because it often means that the screen was stale.
@@ -16,7 +22,7 @@ export function createQueryClient(): QueryClient {
         // A screen whose row was just deleted keeps its last result while it closes.
         throwOnError: (error) => !hasErrorCode(error, 'not_found'),
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
   return queryClient;

@@ -6,12 +6,14 @@ const IDLE_TIMEOUT_MS = 3 * 60 * 1000;
 
 export interface ParentSession {
   isActive: boolean;
+  /** Does nothing in the background, where an asynchronous PIN operation can finish. */
   startSession: () => void;
   endSession: () => void;
   recordInput: () => void;
   endSessionIfIdle: () => void;
   /** Ends the session unless a share sheet or file picker is open, which Android also reports as `background`. */
   handleBackground: () => void;
+  handleForeground: () => void;
   /** Runs an `operation` that opens a share sheet or file picker. */
   runWithSystemSheet: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 }
@@ -19,6 +21,7 @@ export interface ParentSession {
 export function createParentSessionStore(clock: Clock): StoreApi<ParentSession> {
   let lastInputAtMs = 0;
   let isSystemSheetOpen = false;
+  let isInBackground = false;
 
   function recordInput(): void {
     lastInputAtMs = clock.getNow().getTime();
@@ -28,8 +31,10 @@ export function createParentSessionStore(clock: Clock): StoreApi<ParentSession> 
     isActive: false,
     recordInput,
     startSession: () => {
-      recordInput();
-      set({ isActive: true });
+      if (!isInBackground) {
+        recordInput();
+        set({ isActive: true });
+      }
     },
     endSession: () => set({ isActive: false }),
     endSessionIfIdle: () => {
@@ -39,9 +44,14 @@ export function createParentSessionStore(clock: Clock): StoreApi<ParentSession> 
       }
     },
     handleBackground: () => {
+      isInBackground = true;
       if (!isSystemSheetOpen) {
         get().endSession();
       }
+    },
+    handleForeground: () => {
+      isInBackground = false;
+      get().endSessionIfIdle();
     },
     runWithSystemSheet: async (operation) => {
       isSystemSheetOpen = true;

@@ -5,6 +5,7 @@ import { PinVerification } from '@/components/features/pin/PinVerification';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { useAppStateListener } from '@/hooks/useAppStateListener';
 import { useParentSession } from '@/hooks/useParentSession';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -19,6 +20,13 @@ export function PinPromptScreen({ navigation, route }: ScreenProps<'PinPrompt'>)
       navigation.replace(nextRoute);
     }
   }, [isActive, navigation, nextRoute]);
+
+  // Closing the prompt discards the typed digits and any verification that is still running.
+  useAppStateListener('background', () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
 
   function handleVerified(): void {
     // Verification is asynchronous, and a session must not start after the parent has left this screen.

@@ -6,17 +6,12 @@ import { AddGoalScreen } from '@/screens/child/goals/AddGoalScreen';
 import { EditGoalScreen } from '@/screens/child/goals/EditGoalScreen';
 import { SendInvoiceSheet } from '@/screens/child/work/SendInvoiceSheet';
 import { UnclaimSheet } from '@/screens/child/work/UnclaimSheet';
-import { ForgotPinScreen } from '@/screens/profiles/ForgotPinScreen';
-import { PinPromptScreen } from '@/screens/profiles/PinPromptScreen';
-import { ProfilePickerScreen } from '@/screens/profiles/ProfilePickerScreen';
 
 import { SHEET_OPTIONS, Stack } from './Stack';
 
-export const publicScreens = (
+/** Registered only outside a parent session, so none of them can lead to a parent action. */
+export const childScreens = (
   <>
-    <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
-    <Stack.Screen name="PinPrompt" component={PinPromptScreen} />
-    <Stack.Screen name="ForgotPin" component={ForgotPinScreen} />
     {/* iOS 26 starts a back swipe anywhere on the screen, which conflicts with the Grow slider. */}
     <Stack.Screen name="ChildHome" component={ChildHomeScreen} options={{ gestureEnabled: false }} />
     <Stack.Screen name="AddGoal" component={AddGoalScreen} />
