@@ -53,6 +53,7 @@ export function FamilyFields({ control }: { control: Control<NewFamily> }): Reac
           label={t('onboarding.customSymbol')}
           hint={t('onboarding.customSymbolHint')}
           maxLength={MAX_CURRENCY_SYMBOL_LENGTH}
+          autoFocus={symbolField.value === ''}
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import type { Backup } from '@/domain/backup';
 import { deferOperation } from '@/hooks/deferOperation';
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 import { useSubmitMutation } from '@/hooks/useServiceMutation';
 import { useShowToast } from '@/hooks/useShowToast';
 import { restoreFamily } from '@/services/backup';
@@ -20,6 +21,8 @@ export function RestoreBackupScreen(): ReactElement {
   const [isPinStep, setIsPinStep] = useState(false);
   const restoration = useSubmitMutation(deferOperation(restoreFamily), () => showToast(t('backup.restored')));
 
+  useBackInterceptor(backup !== null && !isPinStep, () => setBackup(null));
+
   if (backup === null) {
     return <BackupPicker title={t('backup.restore.title')} onPick={setBackup} />;
   }
@@ -27,19 +30,20 @@ export function RestoreBackupScreen(): ReactElement {
   if (isPinStep) {
     return (
       <PinCreationForm
-        header={<Header onBack={() => setIsPinStep(false)} />}
+        header={<Header />}
         title={t('pin.create.title')}
         message={t('pin.create.message')}
         error={restoration.errorMessage}
         isPending={restoration.isPending}
         onCreate={(pin) => restoration.mutate(backup, pin)}
+        onBack={() => setIsPinStep(false)}
       />
     );
   }
 
   return (
     <Screen
-      header={<Header title={t('backup.restore.title')} onBack={() => setBackup(null)} />}
+      header={<Header title={t('backup.restore.title')} />}
       footer={<Button label={t('backup.restore.action')} onPress={() => setIsPinStep(true)} />}
     >
       <BackupPreview backup={backup} />

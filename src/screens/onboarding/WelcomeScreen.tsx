@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { cx } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -45,12 +46,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       }
     >
       <View className="grow justify-center gap-3">
-        <View className="items-center gap-2 py-3">
-          <Mascot size={isCompact ? 72 : 176} circled />
+        <View className={cx('items-center', isCompact ? 'gap-1 pt-1' : 'gap-2 py-3')}>
+          <Mascot size={isCompact ? 72 : 152} circled />
           <Text variant={isCompact ? 'title' : 'largeTitle'} className="mt-2 text-center">
             {t('onboarding.title')}
           </Text>
-          <Text tone="muted" className="max-w-xs text-center">
+          <Text tone="muted" className="max-w-72 text-center">
             {t('onboarding.tagline')}
           </Text>
         </View>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ErasePreview } from '@/components/features/backup/ErasePreview';
 import { Header } from '@/components/layout/Header';
@@ -23,25 +24,27 @@ export function ForgotPinScreen(): ReactElement {
     <Screen
       header={<Header title={t('pin.forgot.link')} />}
       footer={
-        <SubmitButton
-          variant="danger"
-          label={t('pin.forgot.action')}
-          disabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
-          busy={erasure.isPending}
-          error={erasure.errorMessage}
-          onPress={() => erasure.mutate()}
-        />
+        <View className="gap-3">
+          <TextField
+            label={t('pin.forgot.confirmation', { word: CONFIRMATION_WORD })}
+            value={confirmation}
+            onChangeText={setConfirmation}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <SubmitButton
+            variant="danger"
+            label={t('pin.forgot.action')}
+            disabled={confirmation.trim().toUpperCase() !== CONFIRMATION_WORD}
+            busy={erasure.isPending}
+            error={erasure.errorMessage}
+            onPress={() => erasure.mutate()}
+          />
+        </View>
       }
     >
       <IconHeading icon="warning" tint="danger" title={t('pin.forgot.title')} message={t('pin.forgot.message')} />
       <ErasePreview />
-      <TextField
-        label={t('pin.forgot.confirmation', { word: CONFIRMATION_WORD })}
-        value={confirmation}
-        onChangeText={setConfirmation}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Screen>
   );
 }

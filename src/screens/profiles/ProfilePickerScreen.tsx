@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChildAvatar } from '@/components/features/ChildAvatar';
 import { Screen } from '@/components/layout/Screen';
@@ -15,11 +15,9 @@ import type { ScreenProps } from '@/navigation/types';
 import { listChildren } from '@/services/children';
 import { getFamily } from '@/services/family';
 import { getReviewQueue } from '@/services/review';
-import { CONTENT_MAX_WIDTH } from '@/theme/tokens';
 
 import { ProfileTile } from './ProfileTile';
-
-const PICTURE_SIZE = 88;
+import { useProfileGrid } from './useProfileGrid';
 
 export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>): ReactElement {
   const { t } = useTranslation();
@@ -28,8 +26,8 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
   const family = useServiceQuery(getFamily);
   const children = useServiceQuery(listChildren);
   const reviewCount = useServiceQuery(getReviewQueue).itemCount;
-  const isWide = useWindowDimensions().width >= CONTENT_MAX_WIDTH;
-  const columnCount = isWide && children.length > 3 ? 3 : 2;
+  const grid = useProfileGrid(children.length + 1);
+  const iconSize = grid.isCompact ? 44 : 88;
 
   useFocusEffect(endSession);
 
@@ -39,7 +37,7 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
         <Mascot size={36} />
         <Text variant="heading">{t('common.appName')}</Text>
       </View>
-      <View className="grow justify-center gap-7 pb-12 pt-2">
+      <View className="grow justify-center gap-5 pb-12">
         <View className="gap-1">
           <Text variant="largeTitle" className="text-center">
             {t('profiles.title')}
@@ -52,28 +50,28 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
           {children.map((child) => (
             <ProfileTile
               key={child.id}
-              picture={<ChildAvatar child={child} size="large" />}
+              picture={<ChildAvatar child={child} size={grid.isCompact ? 'medium' : 'large'} />}
               title={child.name}
               subtitle={formatMoney(child.balanceCents)}
               color={child.color}
-              columnCount={columnCount}
+              grid={grid}
               onPress={() => navigation.navigate('ChildHome', { childId: child.id })}
             />
           ))}
           {children.length === 0 && (
             <ProfileTile
-              picture={<IconTile icon="person-add" tint="success" shape="circle" size={PICTURE_SIZE} />}
+              picture={<IconTile icon="person-add" tint="success" shape="circle" size={iconSize} />}
               title={t('profiles.addFirstChild')}
               subtitle={t('profiles.needsPin')}
-              columnCount={columnCount}
+              grid={grid}
               onPress={() => navigation.navigate('PinPrompt', { nextRoute: 'AddChild' })}
             />
           )}
           <ProfileTile
-            picture={<IconTile icon="lock-closed" shape="circle" size={PICTURE_SIZE} />}
+            picture={<IconTile icon="lock-closed" shape="circle" size={iconSize} />}
             title={t('profiles.parent')}
             subtitle={reviewCount > 0 ? t('profiles.reviewCount', { count: reviewCount }) : t('profiles.needsPin')}
-            columnCount={columnCount}
+            grid={grid}
             onPress={() => navigation.navigate('PinPrompt', { nextRoute: 'ParentDashboard' })}
           />
         </View>

@@ -1,3 +1,4 @@
+import { cx } from 'class-variance-authority';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,23 +7,28 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { applyOpacity } from '@/theme/colors';
 
+import type { ProfileGrid } from './useProfileGrid';
+
 interface ProfileTileProps {
   picture: ReactNode;
   title: string;
   subtitle: string;
   /** Tints the top of the tile. */
   color?: string;
-  columnCount: number;
+  grid: ProfileGrid;
   onPress: () => void;
 }
 
-export function ProfileTile({ picture, title, subtitle, color, columnCount, onPress }: ProfileTileProps): ReactElement {
+export function ProfileTile({ picture, title, subtitle, color, grid, onPress }: ProfileTileProps): ReactElement {
   return (
-    <View className="p-1.5" style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+    <View className="p-1.5" style={{ width: `${Math.floor(100 / grid.columnCount)}%` }}>
       <PressableScale
         aria-label={`${title}, ${subtitle}`}
         onPress={onPress}
-        className="grow items-center overflow-hidden rounded-hero border border-border bg-card px-2 py-5"
+        className={cx(
+          'grow items-center overflow-hidden rounded-hero border border-border bg-card',
+          grid.isCompact ? 'px-2 py-2.5' : 'px-3.5 py-5',
+        )}
       >
         {color !== undefined && (
           <LinearGradient
@@ -32,7 +38,12 @@ export function ProfileTile({ picture, title, subtitle, color, columnCount, onPr
           />
         )}
         {picture}
-        <Text variant="heading" role="none" numberOfLines={2} className="mt-3 max-w-full text-center">
+        <Text
+          variant={grid.isCompact ? 'strong' : 'heading'}
+          role="none"
+          numberOfLines={3}
+          className={cx('max-w-full text-center', grid.isCompact ? 'mt-1' : 'mt-3')}
+        >
           {title}
         </Text>
         <Text variant="caption" tone="muted" tabular className="max-w-full text-center">

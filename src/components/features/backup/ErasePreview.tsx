@@ -17,12 +17,12 @@ export function ErasePreview(): ReactElement {
 
   return (
     <>
-      <ChildBalanceList profiles={children} />
       {lastExportDate ? (
         <Notice message={t('backup.lastExportNotice', { date: formatDate(lastExportDate, 'medium') })} />
       ) : (
         <Notice tint="primary" icon="warning" message={t('backup.noExportNotice')} />
       )}
+      <ChildBalanceList profiles={children} />
     </>
   );
 }

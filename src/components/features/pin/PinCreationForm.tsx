@@ -1,11 +1,27 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '@/domain/pin';
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 
 import { PinPad } from './PinPad';
+
+/** Has the height of the button that it replaces, so the keypad stays in position. */
+function RecoveryWarning(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View className="min-h-control items-center justify-center">
+      <Text variant="caption" tone="muted" className="max-w-64 text-center">
+        {t('pin.confirm.warning')}
+      </Text>
+    </View>
+  );
+}
 
 interface PinCreationFormProps {
   header?: ReactNode;
@@ -15,9 +31,11 @@ interface PinCreationFormProps {
   error: string | undefined;
   isPending: boolean;
   onCreate: (pin: string) => void;
+  /** Replaces going back from the first entry, for a screen that has earlier steps. */
+  onBack?: () => void;
 }
 
-/** A whole screen that asks for a new PIN twice. */
+/** A whole screen that asks for a new PIN twice. Going back from the second entry returns to the first. */
 export function PinCreationForm({
   header,
   title,
@@ -25,11 +43,13 @@ export function PinCreationForm({
   error,
   isPending,
   onCreate,
+  onBack,
 }: PinCreationFormProps): ReactElement {
   const { t } = useTranslation();
   const [pin, setPin] = useState('');
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [mismatchCount, setMismatchCount] = useState(0);
+  const [isMismatchShown, setIsMismatchShown] = useState(false);
 
   function startStep(newFirstPin: string | null): void {
     setFirstPin(newFirstPin);
@@ -39,14 +59,19 @@ export function PinCreationForm({
   function changePin(newPin: string): void {
     if (firstPin === null || newPin.length < firstPin.length) {
       setPin(newPin.slice(0, MAX_PIN_LENGTH));
+      setIsMismatchShown(false);
     } else if (newPin === firstPin) {
       setPin('');
       onCreate(newPin);
     } else {
       setMismatchCount(mismatchCount + 1);
+      setIsMismatchShown(true);
       startStep(null);
     }
   }
+
+  const openPreviousStep = firstPin === null ? onBack : (): void => startStep(null);
+  useBackInterceptor(openPreviousStep !== undefined, () => openPreviousStep?.());
 
   const padProps = { pin, rejectionCount: mismatchCount, onChange: changePin };
 
@@ -61,19 +86,15 @@ export function PinCreationForm({
           {...padProps}
           title={title}
           message={message}
-          error={mismatchCount > 0 && pin === '' ? t('pin.mismatch') : undefined}
+          error={isMismatchShown ? t('pin.mismatch') : undefined}
           dotCount={Math.max(pin.length, MIN_PIN_LENGTH)}
         />
       </Screen>
     );
   }
 
-  const footerLabel = isPending ? t('common.saving') : t('pin.startOver');
   return (
-    <Screen
-      header={header}
-      footer={<Button variant="text" label={footerLabel} busy={isPending} onPress={() => startStep(null)} />}
-    >
+    <Screen header={header} footer={isPending ? <Button label={t('common.saving')} busy /> : <RecoveryWarning />}>
       <PinPad
         {...padProps}
         pin={isPending ? firstPin : pin}
@@ -81,6 +102,7 @@ export function PinCreationForm({
         message={t('pin.confirm.message')}
         error={error}
         dotCount={firstPin.length}
+        isPending={isPending}
       />
     </Screen>
   );

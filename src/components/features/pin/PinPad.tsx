@@ -23,6 +23,8 @@ interface PinPadProps {
   /** Each increase shakes the dots and plays the error haptic. */
   rejectionCount: number;
   isLocked?: boolean;
+  /** Disables the keypad while the PIN is being stored. */
+  isPending?: boolean;
   onChange: (pin: string) => void;
 }
 
@@ -34,6 +36,7 @@ export function PinPad({
   dotCount,
   rejectionCount,
   isLocked = false,
+  isPending = false,
   onChange,
 }: PinPadProps): ReactElement {
   const { haptics } = useRuntime();
@@ -52,7 +55,7 @@ export function PinPad({
   }
 
   return (
-    <View className={cx('grow items-center justify-center', hasIcon ? 'gap-6' : 'gap-3')}>
+    <View className={cx('grow items-center justify-center', hasIcon ? 'gap-6' : 'gap-4')}>
       <View className="items-center gap-1">
         {hasIcon && (
           <View className="pb-3">
@@ -77,7 +80,7 @@ export function PinPad({
         </Text>
       </View>
       <PinDots dotCount={dotCount} filledCount={pin.length} rejectionCount={rejectionCount} />
-      <Keypad variant="round" disabled={isLocked} onKeyPress={handleKeyPress} />
+      <Keypad variant="round" disabled={isLocked || isPending} onKeyPress={handleKeyPress} />
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import type { Backup } from '@/domain/backup';
 import { deferOperation } from '@/hooks/deferOperation';
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 import { useSubmitMutation } from '@/hooks/useServiceMutation';
 import { useShowToast } from '@/hooks/useShowToast';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,13 +27,15 @@ export function ImportBackupScreen({ navigation }: ScreenProps<'ImportBackup'>):
   });
   const title = t('backup.import.title');
 
+  useBackInterceptor(backup !== null, () => (isPinStep ? setIsPinStep(false) : setBackup(null)));
+
   if (backup === null) {
     return <BackupPicker title={title} onPick={setBackup} />;
   }
 
   if (isPinStep) {
     return (
-      <Screen header={<Header title={title} onBack={() => setIsPinStep(false)} />}>
+      <Screen header={<Header title={title} />}>
         <PinVerification
           message={t('backup.import.pinMessage')}
           onVerified={() => {
@@ -46,7 +49,7 @@ export function ImportBackupScreen({ navigation }: ScreenProps<'ImportBackup'>):
 
   return (
     <Screen
-      header={<Header title={title} onBack={() => setBackup(null)} />}
+      header={<Header title={title} />}
       footer={
         <SubmitButton
           variant="danger"
@@ -57,13 +60,14 @@ export function ImportBackupScreen({ navigation }: ScreenProps<'ImportBackup'>):
         />
       }
     >
-      <BackupPreview backup={backup} />
-      <Notice
-        tint="primary"
-        icon="warning"
-        message={t('backup.import.warning')}
-        action={{ label: t('backup.import.exportFirst'), onPress: () => navigation.navigate('ExportBackup') }}
-      />
+      <BackupPreview backup={backup}>
+        <Notice
+          tint="primary"
+          icon="warning"
+          message={t('backup.import.warning')}
+          action={{ label: t('backup.import.exportFirst'), onPress: () => navigation.navigate('ExportBackup') }}
+        />
+      </BackupPreview>
     </Screen>
   );
 }
