@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 import { DEMO_PIN } from '../dev/demoPin';
 import { createNamePattern } from '../test/createNamePattern';
@@ -35,7 +35,28 @@ export async function enterPin(page: Page, pin = DEMO_PIN) {
   }
 }
 
-/** Opens the preview on a scenario from dev/scenarios.ts. */
+export async function createPin(page: Page, pin = DEMO_PIN) {
+  await enterPin(page, pin);
+  await pressButton(page, 'Continue');
+  await enterPin(page, pin);
+}
+
+/** Waits for each verification to finish, because the keypad ignores digits until then. */
+export async function enterWrongPins(page: Page, attemptCount: number) {
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) {
+    await enterPin(page, '0000');
+    await getControl(page, 'img', '0 digits entered').waitFor();
+  }
+}
+
+/** Starts from the first step of an import or a restore. */
+export async function chooseFile(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
+  const fileChooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose file');
+  await (await fileChooserPromise).setFiles(file);
+}
+
+/** Opens the preview on a scenario from dev/scenarios. */
 export async function openScenario(page: Page, scenarioName = 'family') {
   await page.goto(`/?demo=${scenarioName}`);
   await page.getByRole('heading').first().waitFor();
@@ -45,4 +66,9 @@ export async function openParentDashboard(page: Page, pin = DEMO_PIN) {
   await pressButton(page, 'Parent');
   await enterPin(page, pin);
   await getControl(page, 'button', 'Settings').waitFor();
+}
+
+export async function openSettings(page: Page) {
+  await openParentDashboard(page);
+  await pressButton(page, 'Settings');
 }

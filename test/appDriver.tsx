@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter, Platform as NativePlatform } from 'react-native';
 
 import { App } from '@/App';
 import type { Platform } from '@/platform/types';
@@ -59,6 +59,16 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+/** Uses the system back button on Android, and the header's on iOS. */
+export async function navigateBack() {
+  if (NativePlatform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await waitUntilIdle();
+  } else {
+    await pressButton('Back');
+  }
+}
+
 export function selectTab(name: string) {
   return pressControl('tab', name);
 }
@@ -88,4 +98,17 @@ export async function createPin(pin = TEST_PIN) {
 export async function openParentDashboard() {
   await pressButton('Parent');
   await enterPin();
+}
+
+/** Starts from Profile Picker. */
+export async function openSettings() {
+  await openParentDashboard();
+  await pressButton('Settings');
+}
+
+/** Starts from a PIN prompt. */
+export async function enterWrongPins(attemptCount: number) {
+  for (let attempt = 0; attempt < attemptCount; attempt += 1) {
+    await enterPin('0000');
+  }
 }
