@@ -43,8 +43,10 @@ export function ForgotPinScreen(): ReactElement {
         </View>
       }
     >
-      <IconHeading icon="warning" tint="danger" title={t('pin.forgot.title')} message={t('pin.forgot.message')} />
-      <ErasePreview />
+      <View className="grow justify-center gap-3">
+        <IconHeading icon="warning" tint="danger" title={t('pin.forgot.title')} message={t('pin.forgot.message')} />
+        <ErasePreview />
+      </View>
     </Screen>
   );
 }

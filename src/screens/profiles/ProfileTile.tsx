@@ -27,7 +27,7 @@ export function ProfileTile({ picture, title, subtitle, color, grid, onPress }: 
         onPress={onPress}
         className={cx(
           'grow items-center overflow-hidden rounded-hero border border-border bg-card',
-          grid.isCompact ? 'px-2 py-2.5' : 'px-3.5 py-5',
+          grid.isCompact ? 'px-2 py-2.5' : 'px-3 py-5',
         )}
       >
         {color !== undefined && (

@@ -67,15 +67,10 @@ export function PinPad({
             />
           </View>
         )}
-        <Text variant="title" aria-live="polite" className="text-center">
+        <Text variant="title" className="text-center">
           {title}
         </Text>
-        <Text
-          role={error ? 'alert' : undefined}
-          aria-live={error ? 'polite' : 'off'}
-          tone={error ? 'danger' : 'muted'}
-          className="text-center"
-        >
+        <Text role={error ? 'alert' : undefined} tone={error ? 'danger' : 'muted'} className="max-w-sm text-center">
           {error ?? message}
         </Text>
       </View>
