@@ -1,4 +1,4 @@
-import { BASIS_POINTS_PER_UNIT, CENTS_PER_UNIT, formatPlainAmount } from '@/domain/money';
+import { BASIS_POINTS_PER_UNIT, CENTS_PER_UNIT, formatPlainAmount, parseAmountCents } from '@/domain/money';
 import type { DeviceLocale } from '@/platform/types';
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -21,7 +21,8 @@ export interface NumberFormatters {
   formatRate: (basisPoints: number) => string;
   /** `71%` for 0.714. Only a complete share reads 100%. */
   formatShare: (share: number) => string;
-  attachCurrencySymbol: (amountText: string) => string;
+  /** `$1,234.5` for the keypad text `1234.5`, with only the decimals typed so far. */
+  formatPartialMoney: (amountText: string) => string;
   /** The `prefix` or `suffix` prop for an amount's text field. */
   currencyAffix: { prefix: string } | { suffix: string };
 }
@@ -34,7 +35,8 @@ export function createNumberFormatters(locale: DeviceLocale, currencySymbol: str
 
   // Hermes on iOS lacks formatToParts, so the symbol's position is read from a formatted sample.
   const sample = new Intl.NumberFormat(languageTag, { style: 'currency', currency: 'EUR' }).format(1);
-  const isSymbolFirst = /^(€|EUR)/.test(sample);
+  // In a right-to-left locale the sample starts with a direction mark.
+  const isSymbolFirst = /^[\u200E\u200F]*(€|EUR)/.test(sample);
   const prefixGap = /^€\s/.test(sample) || /\p{L}$/u.test(currencySymbol) ? NO_BREAK_SPACE : '';
 
   function attachCurrencySymbol(amountText: string): string {
@@ -47,6 +49,13 @@ export function createNumberFormatters(locale: DeviceLocale, currencySymbol: str
 
   function formatMoney(amountCents: number): string {
     return (amountCents < 0 ? MINUS_SIGN : '') + attachCurrencySymbol(formatAmount(Math.abs(amountCents)));
+  }
+
+  function formatPartialMoney(amountText: string): string {
+    const [, decimals] = amountText.split('.');
+    const untypedLength = decimals === undefined ? '.00'.length : '00'.length - decimals.length;
+    const fullText = formatAmount(parseAmountCents(amountText) ?? 0);
+    return attachCurrencySymbol(fullText.slice(0, fullText.length - untypedLength));
   }
 
   // Hermes on iOS also lacks compact notation.
@@ -70,7 +79,7 @@ export function createNumberFormatters(locale: DeviceLocale, currencySymbol: str
     formatRateInput: (basisPoints) => String(basisPoints / 100).replace('.', decimalSeparator),
     formatRate: (basisPoints) => percentFormat.format(basisPoints / BASIS_POINTS_PER_UNIT),
     formatShare: (share) => percentFormat.format(Math.min(Math.round(share * 100), share < 1 ? 99 : 100) / 100),
-    attachCurrencySymbol,
+    formatPartialMoney,
     currencyAffix: isSymbolFirst ? { prefix: currencySymbol } : { suffix: currencySymbol },
   };
 }

@@ -12,6 +12,7 @@ import { Figure } from '@/components/ui/Figure';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Keypad, type KeypadKey } from '@/components/ui/Keypad';
 import { Pill } from '@/components/ui/Pill';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { findBalanceError } from '@/domain/ledger';
 import { parseAmountCents } from '@/domain/money';
 import { manualTransactionFormSchema, MAX_TRANSACTION_NOTE_LENGTH } from '@/domain/schemas/transaction';
@@ -38,9 +39,10 @@ export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction
     defaultValues: { type, amountCents: '', note: '' },
   });
   const { field: amountField } = useController({ control: form.control, name: 'amountCents' });
-  const amountText = (amountField.value || '0').replace('.', locale.decimalSeparator);
+  const amountText = formatters.formatPartialMoney(amountField.value);
   const amountCents = parseAmountCents(amountField.value) ?? 0;
   const balanceError = findBalanceError(child.balanceCents, type === 'deposit' ? amountCents : -amountCents);
+  useAnnouncement(amountField.value && !balanceError ? amountText : undefined);
 
   function handleKeyPress(key: KeypadKey): void {
     haptics.playPattern('tap');
@@ -62,7 +64,15 @@ export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction
       }
     >
       <View className="items-center">
-        <Figure>{formatters.attachCurrencySymbol(amountText)}</Figure>
+        <View
+          accessible
+          role="group"
+          aria-label={t('ledger.amountLabel', { amount: amountText })}
+          aria-live="polite"
+          className="self-stretch"
+        >
+          <Figure tone={amountField.value ? 'neutral' : 'muted'}>{amountText}</Figure>
+        </View>
         {balanceError ? (
           <Pill role="alert" tint="danger" icon="alert-circle" label={getErrorMessage(balanceError, t, formatters)} />
         ) : (
