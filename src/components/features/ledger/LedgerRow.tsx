@@ -38,7 +38,7 @@ export const LedgerRow = memo(function LedgerRow({ childId, item }: LedgerRowPro
       type={type}
       emoji={emoji}
       title={note || typeLabel}
-      subtitle={joinDetails(voidedOn && t('ledger.voided'), note && typeLabel, formatRelativeDate(occurredOn))}
+      subtitle={joinDetails(voidedOn ? t('ledger.voided') : note && typeLabel, formatRelativeDate(occurredOn))}
       amountCents={amountCents}
       isVoided={voidedOn !== null}
       onPress={() => navigation.navigate('TransactionDetail', { transactionId: id })}

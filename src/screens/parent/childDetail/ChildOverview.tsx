@@ -28,16 +28,20 @@ export function ChildOverview({ overview }: { overview: SavingsOverview }): Reac
   const interestTotals = useServiceQuery(getInterestTotals, childId);
   const goals = useServiceQuery(listGoalProgress, childId);
   const allowanceLabel = useAllowanceLabel(child);
-  const rateLabel = t('ledger.annualRate', { rate: formatRate(child.annualRateBasisPoints) });
+  const hasInterest = child.annualRateBasisPoints > 0;
+  const rateLabel = hasInterest
+    ? t('ledger.annualRate', { rate: formatRate(child.annualRateBasisPoints) })
+    : t('ledger.noInterest');
+  const hasHistory = balanceHistoryCents.some((balanceCents) => balanceCents > 0);
 
   return (
     <View className="gap-3">
       <SavingsCard
         label={t('ledger.columns.balance')}
         balanceCents={child.balanceCents}
-        history={{ balancesCents: balanceHistoryCents, color: child.color }}
+        history={hasHistory ? { balancesCents: balanceHistoryCents, color: child.color } : undefined}
       >
-        <Pill icon="leaf" label={joinDetails(rateLabel, allowanceLabel)} />
+        <Pill icon="leaf" tint={hasInterest ? 'success' : 'neutral'} label={joinDetails(rateLabel, allowanceLabel)} />
       </SavingsCard>
       {child.balanceCents === MAX_BALANCE_CENTS && <Notice message={t('ledger.maximumReached')} />}
       <View className="flex-row flex-wrap gap-2.5">
