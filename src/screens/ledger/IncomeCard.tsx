@@ -22,6 +22,9 @@ const TYPE_COLOR_NAMES: Record<TransactionType, ColorName> = {
   withdrawal: 'danger',
 };
 
+/** From this total, the exact figure would shrink below a readable size inside the ring. */
+const MIN_COMPACT_TOTAL_CENTS = 1_000_000;
+
 interface IncomeCardProps {
   totals: TypeTotal[];
   totalCents: number;
@@ -30,7 +33,7 @@ interface IncomeCardProps {
 export function IncomeCard({ totals, totalCents }: IncomeCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatCompactMoney } = useFormatters();
 
   if (totals.length === 0) {
     return (
@@ -54,12 +57,18 @@ export function IncomeCard({ totals, totalCents }: IncomeCardProps): ReactElemen
       <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
         <RingChart
           segments={segments}
-          centerText={formatMoney(totalCents)}
+          centerText={totalCents < MIN_COMPACT_TOTAL_CENTS ? formatMoney(totalCents) : formatCompactMoney(totalCents)}
           summary={t('statement.chartSummary', { amount: formatMoney(totalCents), count: totals.length })}
         />
         <View className="min-w-40 shrink grow gap-2">
           {segments.map(({ label, color, value }) => (
-            <View key={label} accessible className="flex-row flex-wrap items-center gap-x-2">
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${label}, ${formatMoney(value)}`}
+              className="flex-row flex-wrap items-center gap-x-2"
+            >
               <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
               <Text className="grow">{label}</Text>
               <Text weight="bold" tabular>

@@ -1,15 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getAmountTone } from '@/components/features/ledger/getAmountTone';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
-import { Notice } from '@/components/ui/Notice';
 import { PeriodSwitcher } from '@/components/ui/PeriodSwitcher';
-import { StatCard } from '@/components/ui/StatCard';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { addCalendarMonths } from '@/domain/dates';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -21,16 +18,16 @@ import { getStatement } from '@/services/statements';
 
 import { IncomeCard } from './IncomeCard';
 import { ShareLedgerButton } from './ShareLedgerButton';
+import { StatementFooter } from './StatementFooter';
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactElement {
   const { t } = useTranslation();
-  const { formatMonth, formatMoney, formatSignedMoney, formatShare } = useFormatters();
+  const { formatMonth, formatMoney, formatSignedMoney } = useFormatters();
   const session = useParentSession();
   const { childId } = route.params;
   const [month, setMonth] = useState(route.params.month);
   const child = useServiceQuery(getChild, childId);
   const statement = useServiceQuery(getStatement, childId, month);
-  const voidedDeposits = statement.moneyOut.find((total) => total.type === 'void');
 
   return (
     <Screen
@@ -64,18 +61,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactEleme
           value={formatMoney(statement.closingBalanceCents)}
         />
       </ListCard>
-      {voidedDeposits && (
-        <Notice message={t('statement.voidedDeposits', { amount: formatMoney(-voidedDeposits.amountCents) })} />
-      )}
-      {statement.savedShare !== null && (
-        <View className="flex-row gap-2.5">
-          <StatCard
-            value={String(statement.paidChoreCount)}
-            label={t('statement.choresPaid', { count: statement.paidChoreCount })}
-          />
-          <StatCard value={formatShare(statement.savedShare)} label={t('statement.savedShare')} />
-        </View>
-      )}
+      <StatementFooter statement={statement} />
     </Screen>
   );
 }

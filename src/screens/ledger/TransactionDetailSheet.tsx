@@ -8,6 +8,7 @@ import { SheetHeader } from '@/components/layout/SheetHeader';
 import { Button } from '@/components/ui/Button';
 import { Figure } from '@/components/ui/Figure';
 import { ListCard } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
 import { ValueRow } from '@/components/ui/ValueRow';
 import { canVoidEntry } from '@/domain/ledger';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -26,7 +27,6 @@ export function TransactionDetailSheet({ route }: ScreenProps<'TransactionDetail
   const entry = useServiceQuery(getLedgerEntry, route.params.transactionId);
   const child = useServiceQuery(getChild, entry.childId);
   const [isConfirmingVoid, setIsConfirmingVoid] = useState(false);
-  const typeLabel = t(`ledger.types.${entry.type}`);
   const isVoidable = session.isActive && canVoidEntry(entry);
 
   return (
@@ -34,7 +34,7 @@ export function TransactionDetailSheet({ route }: ScreenProps<'TransactionDetail
       header={
         <SheetHeader
           leading={<TransactionIcon type={entry.type} emoji={entry.emoji} />}
-          title={entry.note || typeLabel}
+          title={t(`ledger.types.${entry.type}`)}
           subtitle={child.name}
         />
       }
@@ -58,12 +58,13 @@ export function TransactionDetailSheet({ route }: ScreenProps<'TransactionDetail
         {formatSignedMoney(entry.amountCents)}
       </Figure>
       <ListCard>
-        <ValueRow label={t('ledger.columns.type')} value={typeLabel} />
+        {entry.note !== '' && <ValueRow label={t('ledger.columns.description')} value={entry.note} />}
         <ValueRow label={t('ledger.columns.date')} value={formatDate(entry.occurredOn, 'medium')} />
         {entry.voidedOn !== null && (
           <ValueRow label={t('ledger.voided')} value={formatDate(entry.voidedOn, 'medium')} tone="danger" />
         )}
       </ListCard>
+      {session.isActive && entry.type === 'chore_payment' && <Notice message={t('ledger.paymentIsFinal')} />}
     </BottomSheet>
   );
 }
