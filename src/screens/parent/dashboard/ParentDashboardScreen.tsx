@@ -58,6 +58,7 @@ export function ParentDashboardScreen({ navigation }: ScreenProps<'ParentDashboa
       </View>
       {children.length === 0 ? (
         <EmptyState
+          compact
           title={t('dashboard.empty.title')}
           message={t('dashboard.empty.message')}
           action={{ label: t('profiles.addFirstChild'), onPress: openAddChild }}
