@@ -7,10 +7,13 @@ import { WeekdayPicker } from '@/components/features/WeekdayPicker';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { getLastProcessedDate } from '@/domain/accrual';
 import { getNextAllowanceDate } from '@/domain/allowance';
-import { ALLOWANCE_FREQUENCIES, type AllowanceFrequency, type LocalDate } from '@/domain/types';
+import { ALLOWANCE_FREQUENCIES, type AllowanceFrequency, type Child } from '@/domain/types';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { useToday } from '@/hooks/useToday';
+import { getFamily } from '@/services/family';
 
 import { MonthDayPicker } from './MonthDayPicker';
 import type { ChildFormControl } from './types';
@@ -20,22 +23,23 @@ export const DEFAULT_ALLOWANCE_DAY = 1;
 
 interface AllowanceFieldsProps {
   control: ChildFormControl;
-  lastAllowanceDate: LocalDate | undefined;
+  savedChild: Child | undefined;
 }
 
-export function AllowanceFields({ control, lastAllowanceDate }: AllowanceFieldsProps): ReactElement {
+export function AllowanceFields({ control, savedChild }: AllowanceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
+  const { lastAccrualDate } = useServiceQuery(getFamily);
   const { field: frequency } = useController({ control, name: 'allowanceFreq' });
   const { field: day } = useController({ control, name: 'allowanceDay' });
   const timing = { allowanceFreq: frequency.value, allowanceDay: day.value };
-  const nextDate = getNextAllowanceDate(timing, today, lastAllowanceDate);
+  const nextDate = getNextAllowanceDate(timing, today, getLastProcessedDate(lastAccrualDate));
   const dayLabel = t('childEditor.allowanceDay');
 
   function selectFrequency(newFrequency: AllowanceFrequency): void {
     if (newFrequency !== frequency.value) {
-      day.onChange(DEFAULT_ALLOWANCE_DAY);
+      day.onChange(newFrequency === savedChild?.allowanceFreq ? savedChild.allowanceDay : DEFAULT_ALLOWANCE_DAY);
       frequency.onChange(newFrequency);
     }
   }
@@ -60,7 +64,7 @@ export function AllowanceFields({ control, lastAllowanceDate }: AllowanceFieldsP
               <MonthDayPicker label={dayLabel} selectedDay={day.value} onSelect={day.onChange} />
             )}
           </Field>
-          <Notice icon="calendar" message={t('childEditor.nextAllowance', { date: formatDate(nextDate, 'long') })} />
+          <Notice icon="calendar" message={t('childEditor.nextAllowance', { date: formatDate(nextDate, 'short') })} />
         </>
       )}
     </>

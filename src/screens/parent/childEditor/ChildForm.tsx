@@ -40,7 +40,7 @@ export function ChildForm({ title, savedChild, defaultValues, saveChild, childre
         />
       )}
       <RateField control={control} savedBalanceCents={savedChild?.balanceCents} />
-      <AllowanceFields control={control} lastAllowanceDate={savedChild?.lastAllowanceDate} />
+      <AllowanceFields control={control} savedChild={savedChild} />
       {children}
     </FormScreen>
   );

@@ -30,7 +30,7 @@ export function DeleteChildSheet({ navigation, route }: ScreenProps<'DeleteChild
       isPending={deletion.isPending}
       onConfirm={() => deletion.mutate(child.id)}
     >
-      <Text tone="muted">{t('childEditor.delete.message', { name })}</Text>
+      <Text tone="muted">{t('childEditor.delete.message')}</Text>
       <ChildBalanceList profiles={[child]} />
     </DestructiveActionSheet>
   );

@@ -26,6 +26,7 @@ export function IdentityFields({ control }: { control: ChildFormControl }): Reac
           control={control}
           name="name"
           label={t('childEditor.name')}
+          placeholder={t('childEditor.namePlaceholder')}
           maxLength={MAX_CHILD_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}

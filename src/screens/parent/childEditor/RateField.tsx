@@ -10,7 +10,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { ChildFormControl } from './types';
 
+/** Illustrates the rate when the child's own balance would earn nothing in a month. */
 const EXAMPLE_BALANCE_CENTS = 10_000;
+
+function estimateMonthlyInterestCents(balanceCents: number, annualRateBasisPoints: number): number {
+  return projectBalanceCents({ balanceCents, annualRateBasisPoints, horizonMonths: 1 }) - balanceCents;
+}
 
 interface RateFieldProps {
   control: ChildFormControl;
@@ -30,11 +35,12 @@ export function RateField({ control, savedBalanceCents }: RateFieldProps): React
     if (!annualRateBasisPoints || annualRateBasisPoints > MAX_RATE_BASIS_POINTS) {
       return t('childEditor.rateRangeHint');
     }
-    const balanceCents = (savedBalanceCents ?? parseAmountCents(startingBalanceText)) || EXAMPLE_BALANCE_CENTS;
-    const projectedCents = projectBalanceCents({ balanceCents, annualRateBasisPoints, horizonMonths: 1 });
+    const childBalanceCents = savedBalanceCents ?? parseAmountCents(startingBalanceText) ?? 0;
+    const isEarning = estimateMonthlyInterestCents(childBalanceCents, annualRateBasisPoints) > 0;
+    const balanceCents = isEarning ? childBalanceCents : EXAMPLE_BALANCE_CENTS;
     return t('childEditor.rateHint', {
       balance: formatMoney(balanceCents),
-      interest: formatMoney(Math.max(projectedCents - balanceCents, 0)),
+      interest: formatMoney(estimateMonthlyInterestCents(balanceCents, annualRateBasisPoints)),
     });
   }
 
