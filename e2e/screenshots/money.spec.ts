@@ -84,6 +84,9 @@ test('ledger and statement', async ({ page, captureScreenshot }) => {
     .click();
   await captureScreenshot('interest-days-typical');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Load dishwasher, +$1.50, Chore · Fri, Jan 1');
+  await captureScreenshot('transaction-payment');
+  await pressButton(page, 'Close');
   await pressButton(page, 'From Grandma');
   await captureScreenshot('transaction-typical');
   await pressButton(page, 'Void this transaction');
@@ -111,6 +114,7 @@ test('deposits, withdrawals and voids', async ({ page, captureScreenshot, setFau
 
   await pressButton(page, 'Withdraw');
   await enterAmount(page, '150');
+  await getVisibleText(page, /^Deposited/).waitFor({ state: 'hidden' });
   await captureScreenshot('withdraw-overdrawn');
   await pressButton(page, 'Delete last digit');
   await pressButton(page, 'Withdraw');
@@ -118,6 +122,7 @@ test('deposits, withdrawals and voids', async ({ page, captureScreenshot, setFau
   await pressButton(page, 'Birthday money');
   await pressButton(page, 'Void this transaction');
   await pressButton(page, 'Void it');
+  await getVisibleText(page, /^Withdrew/).waitFor({ state: 'hidden' });
   await captureScreenshot('void-error');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Close');

@@ -56,7 +56,7 @@ export function ChildSummaryRow({ child }: { child: ChildSummary }): ReactElemen
           </Text>
         </View>
         {nextCent && (
-          <View className="flex-row items-center gap-2 pt-0.5">
+          <View aria-hidden className="flex-row items-center gap-2 pt-0.5">
             <ProgressBar label={nextCentLabel} progress={nextCent.progress} tone="success" className="min-w-8 flex-1" />
             <Text variant="caption" tone="success" className="shrink">
               {nextCentLabel}
