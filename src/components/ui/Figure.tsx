@@ -1,4 +1,3 @@
-import { cx } from 'class-variance-authority';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -19,19 +18,10 @@ interface FigureProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';
-  className?: string;
-  'aria-label'?: string;
 }
 
-/** A number on one line, shrunk to fit its container. Inside a row, give it a width with `className="flex-1"`. */
-export function Figure({
-  children,
-  variant = 'display',
-  tone,
-  align = 'center',
-  className,
-  'aria-label': ariaLabel,
-}: FigureProps): ReactElement {
+/** A number on one line, shrunk to fit its container. Inside a row, wrap it in a `flex-1` view. */
+export function Figure({ children, variant = 'display', tone, align = 'center' }: FigureProps): ReactElement {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
 
@@ -42,17 +32,13 @@ export function Figure({
   const fontSize = Math.min(typography[variant].fontSize * scale, availableWidth / textWidthEm);
 
   return (
-    <View
-      className={cx('self-stretch', className)}
-      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
-    >
+    <View className="self-stretch" onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}>
       <Text
         variant={variant}
         tone={tone}
         tabular
         numberOfLines={1}
         allowFontScaling={false}
-        aria-label={ariaLabel}
         style={{ fontSize, lineHeight: typography[variant].lineHeight * scale, textAlign: align }}
       >
         {children}

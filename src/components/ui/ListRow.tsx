@@ -20,7 +20,6 @@ interface ListRowProps {
   trailing?: ReactNode;
   chevron?: boolean;
   onPress?: () => void;
-  disabled?: boolean;
   /** Makes screen readers treat the row as one element with this label. */
   'aria-label'?: string;
 }
@@ -33,7 +32,6 @@ export function ListRow({
   trailing,
   chevron = false,
   onPress,
-  disabled,
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -63,7 +61,7 @@ export function ListRow({
 
   if (onPress) {
     return (
-      <PressableScale aria-label={ariaLabel} disabled={disabled} onPress={onPress} className={ROW_CLASSES}>
+      <PressableScale aria-label={ariaLabel} onPress={onPress} className={ROW_CLASSES}>
         {content}
       </PressableScale>
     );

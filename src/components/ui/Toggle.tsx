@@ -8,10 +8,9 @@ interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Toggle({ label, value, onChange, disabled }: ToggleProps): ReactElement {
+export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
   const colors = useThemeColors();
 
   return (
@@ -21,7 +20,6 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps): React
       accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
-      disabled={disabled}
       hitSlop={10}
       trackColor={{ false: colors.switchTrack, true: colors.primary }}
       thumbColor={colors.switchThumb}
