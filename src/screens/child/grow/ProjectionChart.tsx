@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
@@ -11,9 +11,13 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useMeasuredWidth } from '@/hooks/useMeasuredWidth';
 import { typography } from '@/theme/tokens';
 
-import { createProjectionGeometry, findNearestPointIndex, PLOT_HEIGHT } from './projectionGeometry';
+import { createProjectionGeometry, findNearestPointIndex } from './projectionGeometry';
 import { ProjectionPlot } from './ProjectionPlot';
 
+const MIN_PLOT_HEIGHT = 136;
+const MAX_PLOT_HEIGHT = 400;
+/** The height of everything else on the Grow tab. */
+const RESERVED_HEIGHT = 720;
 const AXIS_CHARACTER_WIDTH = 8.5;
 /** A drag scrolls the tab unless it first moves this far horizontally. */
 const DRAG_ACTIVATION_DISTANCE = 6;
@@ -39,8 +43,10 @@ export function ProjectionChart({
   const { t } = useTranslation();
   const { formatCompactMoney, formatDate } = useFormatters();
   const { width, onLayout } = useMeasuredWidth();
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = Math.min(Math.max(availableHeight, MIN_PLOT_HEIGHT), MAX_PLOT_HEIGHT);
 
-  const geometry = createProjectionGeometry(points, width);
+  const geometry = createProjectionGeometry(points, width, height);
   const lastPoint = points.at(-1);
   if (!lastPoint) {
     return null;
@@ -73,14 +79,9 @@ export function ProjectionChart({
           ))}
         </View>
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={{ flex: 1, height: PLOT_HEIGHT }} onLayout={onLayout}>
+          <View collapsable={false} style={{ flex: 1, height }} onLayout={onLayout}>
             {width > 0 && (
-              <ProjectionPlot
-                points={points}
-                markedPoint={touchedPoint ?? lastPoint}
-                geometry={geometry}
-                width={width}
-              />
+              <ProjectionPlot points={points} markedPoint={touchedPoint ?? lastPoint} geometry={geometry} />
             )}
           </View>
         </GestureDetector>

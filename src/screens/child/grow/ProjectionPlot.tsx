@@ -5,18 +5,17 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 import type { ProjectionPoint } from '@/domain/projection';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-import { PLOT_HEIGHT, type ProjectionGeometry } from './projectionGeometry';
+import type { ProjectionGeometry } from './projectionGeometry';
 
 interface ProjectionPlotProps {
   points: ProjectionPoint[];
   markedPoint: ProjectionPoint;
   geometry: ProjectionGeometry;
-  width: number;
 }
 
-export function ProjectionPlot({ points, markedPoint, geometry, width }: ProjectionPlotProps): ReactElement {
+export function ProjectionPlot({ points, markedPoint, geometry }: ProjectionPlotProps): ReactElement {
   const colors = useThemeColors();
-  const { xScale, yScale, ticksCents } = geometry;
+  const { width, height, xScale, yScale, ticksCents } = geometry;
   const buildInterestArea = area<ProjectionPoint>()
     .x((point) => xScale(point.dayOffset))
     .y0((point) => yScale(point.withoutInterestCents))
@@ -27,7 +26,7 @@ export function ProjectionPlot({ points, markedPoint, geometry, width }: Project
   const markerY = yScale(markedPoint.withInterestCents);
 
   return (
-    <Svg width={width} height={PLOT_HEIGHT}>
+    <Svg width={width} height={height}>
       {ticksCents.map((tickCents) => (
         <Line key={tickCents} x1={0} x2={width} y1={yScale(tickCents)} y2={yScale(tickCents)} stroke={colors.border} />
       ))}

@@ -2,7 +2,6 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 import type { ProjectionPoint } from '@/domain/projection';
 
-export const PLOT_HEIGHT = 136;
 /** Room for the marker at the plot's edges. */
 const PLOT_PADDING = 9;
 const APPROXIMATE_TICK_COUNT = 3;
@@ -10,13 +9,15 @@ const APPROXIMATE_TICK_COUNT = 3;
 const MIN_SPAN_SHARE = 0.03;
 
 export interface ProjectionGeometry {
+  width: number;
+  height: number;
   xScale: ScaleLinear<number, number>;
   yScale: ScaleLinear<number, number>;
   ticksCents: number[];
 }
 
 /** The vertical axis starts near the balance, because from zero a month of interest is thinner than the line. */
-export function createProjectionGeometry(points: ProjectionPoint[], width: number): ProjectionGeometry {
+export function createProjectionGeometry(points: ProjectionPoint[], width: number, height: number): ProjectionGeometry {
   const horizonDays = Math.max(...points.map((point) => point.dayOffset));
   const minCents = Math.min(...points.map((point) => point.withoutInterestCents));
   const growthCents = Math.max(...points.map((point) => point.withInterestCents)) - minCents;
@@ -24,10 +25,12 @@ export function createProjectionGeometry(points: ProjectionPoint[], width: numbe
   const spanCents = Math.max(growthCents, minCents * MIN_SPAN_SHARE, APPROXIMATE_TICK_COUNT);
   const yScale = scaleLinear()
     .domain([minCents, minCents + spanCents])
-    .range([PLOT_HEIGHT - PLOT_PADDING, PLOT_PADDING])
+    .range([height - PLOT_PADDING, PLOT_PADDING])
     .nice(APPROXIMATE_TICK_COUNT);
 
   return {
+    width,
+    height,
     xScale: scaleLinear([0, horizonDays], [PLOT_PADDING, width - PLOT_PADDING]).clamp(true),
     yScale,
     ticksCents: yScale.ticks(APPROXIMATE_TICK_COUNT),

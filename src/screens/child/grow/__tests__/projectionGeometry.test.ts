@@ -4,9 +4,10 @@ import { MAX_BALANCE_CENTS } from '@/domain/money';
 import { HORIZON_MONTH_STOPS, projectBalanceCents, sampleProjection } from '@/domain/projection';
 import { createNumberFormatters } from '@/i18n/numberFormatters';
 
-import { createProjectionGeometry, findNearestPointIndex, PLOT_HEIGHT } from '../projectionGeometry';
+import { createProjectionGeometry, findNearestPointIndex } from '../projectionGeometry';
 
 const WIDTH = 300;
+const HEIGHT = 136;
 const ONE_MONTH = { balanceCents: 10_000, annualRateBasisPoints: 1000, horizonMonths: 1 };
 
 const inputArbitrary = fc.record({
@@ -18,7 +19,7 @@ const inputArbitrary = fc.record({
 it('keeps both lines between the lowest and the highest tick', () => {
   fc.assert(
     fc.property(inputArbitrary, (input) => {
-      const { ticksCents } = createProjectionGeometry(sampleProjection(input), WIDTH);
+      const { ticksCents } = createProjectionGeometry(sampleProjection(input), WIDTH, HEIGHT);
 
       expect(Math.min(...ticksCents)).toBeLessThanOrEqual(input.balanceCents);
       expect(Math.max(...ticksCents)).toBeGreaterThanOrEqual(projectBalanceCents(input));
@@ -33,7 +34,9 @@ it('gives every tick a different label', () => {
 
   fc.assert(
     fc.property(inputArbitrary, (input) => {
-      const labels = createProjectionGeometry(sampleProjection(input), WIDTH).ticksCents.map(formatCompactMoney);
+      const labels = createProjectionGeometry(sampleProjection(input), WIDTH, HEIGHT).ticksCents.map(
+        formatCompactMoney,
+      );
 
       expect(labels).toEqual([...new Set(labels)]);
     }),
@@ -42,9 +45,9 @@ it('gives every tick a different label', () => {
 });
 
 it('separates the two lines after one month', () => {
-  const { yScale } = createProjectionGeometry(sampleProjection(ONE_MONTH), WIDTH);
+  const { yScale } = createProjectionGeometry(sampleProjection(ONE_MONTH), WIDTH, HEIGHT);
 
-  expect(yScale(10_000) - yScale(projectBalanceCents(ONE_MONTH))).toBeGreaterThan(PLOT_HEIGHT / 5);
+  expect(yScale(10_000) - yScale(projectBalanceCents(ONE_MONTH))).toBeGreaterThan(HEIGHT / 5);
 });
 
 it.each([
@@ -52,7 +55,7 @@ it.each([
   [106, 10],
   [WIDTH + 40, 29],
 ])('maps a touch at x = %i to point %i', (x, expectedIndex) => {
-  const geometry = createProjectionGeometry(sampleProjection(ONE_MONTH), WIDTH);
+  const geometry = createProjectionGeometry(sampleProjection(ONE_MONTH), WIDTH, HEIGHT);
 
   expect(findNearestPointIndex(geometry, 30, x)).toBe(expectedIndex);
 });
