@@ -34,7 +34,7 @@ export function CompactSavingsCard({ overview }: { overview: SavingsOverview }):
         balancesCents={balanceHistoryCents}
         color={child.color}
         height={48}
-        className="w-1/5 min-[360px]:w-1/4"
+        className="w-1/6 min-[360px]:w-1/4"
       />
     </Card>
   );
