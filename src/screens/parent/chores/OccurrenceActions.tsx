@@ -37,7 +37,8 @@ export function OccurrenceActions({ occurrence }: { occurrence: Occurrence }): R
         <Button
           variant="secondary"
           icon="create-outline"
-          label={t('choreEditor.editTitle')}
+          label={t('common.edit')}
+          aria-label={t('choreEditor.editTitle')}
           className="grow"
           // iOS presents a screen pushed over a sheet as a modal, so the editor replaces the sheet.
           onPress={() => navigation.dispatch(StackActions.replace('EditChore', { choreId: chore.id }))}
