@@ -1,4 +1,4 @@
-import type { Chore } from '@/domain/types';
+import type { Chore, DateRange } from '@/domain/types';
 import type { Database } from '@/platform/types';
 
 import { insertRows, selectAllRows, selectNumber, selectRowById, type Table, updateRowById } from './sql';
@@ -55,6 +55,16 @@ export function selectChores(database: Database): Chore[] {
   return selectAllRows(database, choresTable).map(decodeChore);
 }
 
+/** Returns the chores that can occur in the range or have a claim in it, omitting the finished ones that accumulate. */
+export function selectChoresInRange(database: Database, { fromDate, toDate }: DateRange): Chore[] {
+  const source = `
+    SELECT * FROM chores
+    WHERE (NOT archived AND startDate <= ?2 AND (recurrence <> 'none' OR startDate >= ?1))
+      OR id IN (SELECT choreId FROM claims WHERE state <> 'cancelled' AND occurrenceDate BETWEEN ?1 AND ?2)
+    ORDER BY rowid`;
+  return database.getAllSync<ChoreRow>(source, [fromDate, toDate]).map(decodeChore);
+}
+
 export function selectUnassignedChores(database: Database): Chore[] {
   const source = `SELECT * FROM chores WHERE NOT archived AND assignmentMode <> 'all' AND assignees = '[]'`;
   return database.getAllSync<ChoreRow>(source, []).map(decodeChore);
@@ -70,4 +80,13 @@ export function insertChores(database: Database, chores: Chore[]): void {
 
 export function updateChoreRow(database: Database, chore: Chore): void {
   updateRowById(database, choresTable, chore.id, encodeChore(chore));
+}
+
+/** Removes the child from every chore, keeping the order of the other assignees. */
+export function removeAssignee(database: Database, childId: string): void {
+  database.runSync(
+    `UPDATE chores SET assignees = json_remove(assignees, (SELECT fullkey FROM json_each(assignees) WHERE value = ?1))
+     WHERE ?1 IN (SELECT value FROM json_each(assignees))`,
+    [childId],
+  );
 }

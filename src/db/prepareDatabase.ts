@@ -3,6 +3,8 @@ import type { Database } from '@/platform/types';
 import { MIGRATIONS } from './migrations';
 import { runTransaction, selectNumber } from './sql';
 
+const PAGE_CACHE_KIB = 16_384;
+
 /** Applies pending migrations and configures the connection. Throws without changing a database from a newer app. */
 export function prepareDatabase(database: Database): void {
   const appliedCount = selectNumber(database, 'SELECT user_version AS value FROM pragma_user_version', []);
@@ -20,4 +22,6 @@ export function prepareDatabase(database: Database): void {
   });
   // Without secure_delete, erased names and notes stay readable in the file's free pages.
   database.execSync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  // Recomputing balances scans an index that outgrows the default 2 MB page cache within ten years.
+  database.execSync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
 }

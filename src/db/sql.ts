@@ -1,8 +1,8 @@
 import { DomainError } from '@/domain/errors';
 import type { Database, SqlValue } from '@/platform/types';
 
-/** Keeps a statement on the widest table well under SQLite's limit of 32,766 parameters. */
-const INSERT_BATCH_ROW_COUNT = 500;
+/** SQLite allows 32,766 parameters, but resolves numbered ones in quadratic time, so batches stay small. */
+const INSERT_BATCH_ROW_COUNT = 125;
 
 type SqlRow<Row> = Record<keyof Row, SqlValue>;
 
@@ -43,14 +43,23 @@ export function selectAllRows<Row>(database: Database, table: Table<Row>): Row[]
   return database.getAllSync<Row>(`SELECT * FROM ${table.name} ORDER BY rowid`, []);
 }
 
+/** Binds each distinct value once. Most values repeat between rows, and binding is half the cost of an insert. */
+function insertBatch<Row extends SqlRow<Row>>(database: Database, { name, columns }: Table<Row>, rows: Row[]): void {
+  const placeholders = new Map<SqlValue, string>();
+
+  function getPlaceholder(value: SqlValue): string {
+    const placeholder = placeholders.get(value) ?? `?${placeholders.size + 1}`;
+    placeholders.set(value, placeholder);
+    return placeholder;
+  }
+
+  const tuples = rows.map((row) => `(${columns.map((column) => getPlaceholder(row[column])).join(', ')})`);
+  database.runSync(`INSERT INTO ${name} (${columns.join(', ')}) VALUES ${tuples.join(', ')}`, [...placeholders.keys()]);
+}
+
 export function insertRows<Row extends SqlRow<Row>>(database: Database, table: Table<Row>, rows: Row[]): void {
-  const rowPlaceholder = `(${table.columns.map(() => '?').join(', ')})`;
   for (let startIndex = 0; startIndex < rows.length; startIndex += INSERT_BATCH_ROW_COUNT) {
-    const batch = rows.slice(startIndex, startIndex + INSERT_BATCH_ROW_COUNT);
-    database.runSync(
-      `INSERT INTO ${table.name} (${table.columns.join(', ')}) VALUES ${batch.map(() => rowPlaceholder).join(', ')}`,
-      batch.flatMap((row) => table.columns.map((column) => row[column])),
-    );
+    insertBatch(database, table, rows.slice(startIndex, startIndex + INSERT_BATCH_ROW_COUNT));
   }
 }
 

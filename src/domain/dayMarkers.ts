@@ -30,7 +30,11 @@ export function buildDayMarkers(occurrences: Occurrence[]): DayMarkers {
     const childIds = listInvolvedChildIds(occurrence);
     marker.choreCount += 1;
     marker.hasSharedChore ||= childIds.length === 0;
-    marker.childIds = [...new Set([...marker.childIds, ...childIds])];
+    for (const childId of childIds) {
+      if (!marker.childIds.includes(childId)) {
+        marker.childIds.push(childId);
+      }
+    }
   }
   return markers;
 }

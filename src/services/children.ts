@@ -1,5 +1,5 @@
 import { childrenTable, deleteChildRow } from '@/db/children';
-import { selectChores, updateChoreRow } from '@/db/chores';
+import { removeAssignee } from '@/db/chores';
 import { selectFamily } from '@/db/family';
 import { insertRows, selectAllRows, selectRowById, updateRowById } from '@/db/sql';
 import { getLastProcessedDate } from '@/domain/accrual';
@@ -58,10 +58,7 @@ export function updateChild(context: ServiceContext, childId: string, changes: P
 /** Deletes the child's rows, and removes the child from every chore's assignees. */
 export function deleteChild(context: ServiceContext, childId: string): void {
   runLedgerTransaction(context, () => {
-    const assignedChores = selectChores(context.database).filter((chore) => chore.assignees.includes(childId));
-    for (const chore of assignedChores) {
-      updateChoreRow(context.database, { ...chore, assignees: chore.assignees.filter((id) => id !== childId) });
-    }
+    removeAssignee(context.database, childId);
     deleteChildRow(context.database, childId);
   });
 }

@@ -1,4 +1,4 @@
-import { selectChore, selectChores } from '@/db/chores';
+import { selectChore, selectChoresInRange } from '@/db/chores';
 import { selectActiveClaims } from '@/db/claims';
 import { selectSkippedOccurrences } from '@/db/skippedOccurrences';
 import { findClaimRefusal, getClaimWindow } from '@/domain/claims';
@@ -9,7 +9,11 @@ import type { Chore, DateRange, LocalDate, OccurrenceKey, YearMonth } from '@/do
 
 import { getToday, type ServiceContext } from './context';
 
-function loadOccurrences({ database }: ServiceContext, chores: Chore[], range: DateRange): Occurrence[] {
+function loadOccurrences(
+  { database }: ServiceContext,
+  range: DateRange,
+  chores: Chore[] = selectChoresInRange(database, range),
+): Occurrence[] {
   const activeClaims = selectActiveClaims(database, range);
   const skippedOccurrences = selectSkippedOccurrences(database, range);
   return listOccurrences({ chores, activeClaims, skippedOccurrences }, range);
@@ -18,23 +22,23 @@ function loadOccurrences({ database }: ServiceContext, chores: Chore[], range: D
 /** A date that is not on the chore's schedule gives an occurrence with the status `removed`. */
 export function getOccurrence(context: ServiceContext, { choreId, occurrenceDate }: OccurrenceKey): Occurrence {
   const chore = selectChore(context.database, choreId);
-  const occurrences = loadOccurrences(context, [chore], { fromDate: occurrenceDate, toDate: occurrenceDate });
+  const occurrences = loadOccurrences(context, { fromDate: occurrenceDate, toDate: occurrenceDate }, [chore]);
   const occurrence = occurrences.find(({ date }) => date === occurrenceDate);
   return occurrence ?? { chore, date: occurrenceDate, status: 'removed', assignees: [], claims: [] };
 }
 
 export function listDayOccurrences(context: ServiceContext, date: LocalDate): Occurrence[] {
-  return loadOccurrences(context, selectChores(context.database), { fromDate: date, toDate: date });
+  return loadOccurrences(context, { fromDate: date, toDate: date });
 }
 
 export function getCalendarMarkers(context: ServiceContext, month: YearMonth): DayMarkers {
-  return buildDayMarkers(loadOccurrences(context, selectChores(context.database), getMonthRange(month)));
+  return buildDayMarkers(loadOccurrences(context, getMonthRange(month)));
 }
 
 /** Returns what the child can claim now, grouped by chore, with each chore's dates ascending. */
 export function listClaimableOccurrences(context: ServiceContext, childId: string): Occurrence[] {
   const claimWindow = getClaimWindow(getToday(context));
-  return loadOccurrences(context, selectChores(context.database), claimWindow).filter(
+  return loadOccurrences(context, claimWindow).filter(
     (occurrence) => findClaimRefusal(occurrence, childId, claimWindow) === null,
   );
 }
