@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APPLICATION_ID = 'app.centling.family';
 const LIGHT_BACKGROUND_COLOR = '#F5F1EB';
 const DARK_BACKGROUND_COLOR = '#0A0A0F';
@@ -18,7 +20,7 @@ export default function createAppConfig(): ExpoConfig {
   return {
     name: 'Centling',
     slug: 'centling',
-    version: '1.0.0',
+    version,
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',

@@ -82,7 +82,7 @@ module.exports = defineConfig([
   globalIgnores(['.expo', 'android', 'ios', 'dist', 'coverage', 'test-results', 'playwright-report', 'expo-env.d.ts']),
   expoConfig,
   {
-    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@(test)?/', 'import/resolver': { typescript: true } },
     rules: {
       'import/order': [
         'error',
@@ -92,6 +92,7 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      curly: 'error',
       // TypeScript checks this without parsing each dependency again.
       'import/namespace': 'off',
       // fast-check, i18next and papaparse document calls on their default export.

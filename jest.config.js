@@ -18,6 +18,7 @@ const sharedConfig = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/setup/emptyModule.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

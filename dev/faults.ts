@@ -8,5 +8,7 @@ export const FAULT_MESSAGE_PREFIX = 'Simulated fault';
 export function throwIfFaultActive(fault: Fault): void {
   const cookie = document.cookie.split('; ').find((entry) => entry.startsWith(`${FAULT_COOKIE_NAME}=`));
   const activeFaults = cookie?.split('=')[1]?.split('+') ?? [];
-  if (activeFaults.includes(fault)) throw new Error(`${FAULT_MESSAGE_PREFIX}: ${fault}`);
+  if (activeFaults.includes(fault)) {
+    throw new Error(`${FAULT_MESSAGE_PREFIX}: ${fault}`);
+  }
 }

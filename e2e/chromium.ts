@@ -14,7 +14,9 @@ export const CHROMIUM_ARGUMENTS = [
 
 /** Returns CHROMIUM_PATH if it is set, and otherwise searches PATH. */
 export function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  if (process.env.CHROMIUM_PATH) {
+    return process.env.CHROMIUM_PATH;
+  }
 
   const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));

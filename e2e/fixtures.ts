@@ -32,7 +32,9 @@ function collectErrors(context: BrowserContext): string[] {
   const errors: string[] = [];
   context.on('weberror', (webError) => errors.push(webError.error().stack ?? webError.error().message));
   context.on('console', (message) => {
-    if (message.type() === 'error' && !message.text().includes(FAULT_MESSAGE_PREFIX)) errors.push(message.text());
+    if (message.type() === 'error' && !message.text().includes(FAULT_MESSAGE_PREFIX)) {
+      errors.push(message.text());
+    }
   });
   return errors;
 }

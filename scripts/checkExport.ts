@@ -37,7 +37,9 @@ function assertNoDevelopmentSources({ bundle }: PlatformExport): void {
 function measureSizeMb({ bundle, assets }: PlatformExport): number {
   const filePaths = new Set([bundle, ...assets.map((asset) => asset.path)]);
   let sizeBytes = 0;
-  for (const filePath of filePaths) sizeBytes += statSync(path.join(OUTPUT_DIRECTORY, filePath)).size;
+  for (const filePath of filePaths) {
+    sizeBytes += statSync(path.join(OUTPUT_DIRECTORY, filePath)).size;
+  }
   return sizeBytes / BYTES_PER_MB;
 }
 

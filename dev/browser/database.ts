@@ -23,7 +23,9 @@ function decodeBytes(text: string): Uint8Array {
 export function createBrowserDatabase(): FakeDatabase {
   const database = createFakeDatabase();
   const storedText = localStorage.getItem(STORAGE_KEY);
-  if (storedText) database.loadBytes(decodeBytes(storedText));
+  if (storedText) {
+    database.loadBytes(decodeBytes(storedText));
+  }
   let isSaveScheduled = false;
 
   function saveDatabase(): void {
@@ -37,8 +39,12 @@ export function createBrowserDatabase(): FakeDatabase {
   }
 
   database.setStatementHook((source) => {
-    if (ROW_WRITE_PATTERN.test(source)) throwIfFaultActive('databaseWrite');
-    if (isSaveScheduled || READ_PATTERN.test(source)) return;
+    if (ROW_WRITE_PATTERN.test(source)) {
+      throwIfFaultActive('databaseWrite');
+    }
+    if (isSaveScheduled || READ_PATTERN.test(source)) {
+      return;
+    }
     isSaveScheduled = true;
     // Transactions are synchronous, so a microtask never runs inside one.
     queueMicrotask(saveDatabase);

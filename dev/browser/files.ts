@@ -33,7 +33,9 @@ export function createBrowserFiles(): Files {
     },
     pickFile,
     deleteCachedFiles(): void {
-      for (const objectUrl of objectUrls.splice(0)) URL.revokeObjectURL(objectUrl);
+      for (const objectUrl of objectUrls.splice(0)) {
+        URL.revokeObjectURL(objectUrl);
+      }
     },
   };
 }

@@ -12,7 +12,9 @@ import { createBrowserSecureStore } from './secureStore';
 /** Deletes the stored database and secure store. Other projects served from the same port keep their keys. */
 export function deleteStoredData(): void {
   for (const key of Object.keys(localStorage)) {
-    if (key.startsWith('centling.')) localStorage.removeItem(key);
+    if (key.startsWith('centling.')) {
+      localStorage.removeItem(key);
+    }
   }
 }
 

@@ -1,5 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-
 import { addLocalDays } from '@/domain/dates';
 import type { Platform } from '@/platform/types';
 import { runAccrual } from '@/services/accrual';

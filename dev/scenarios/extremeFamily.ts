@@ -11,8 +11,8 @@ import { createGoal, declinePurchase, requestPurchase } from '@/services/goals';
 import { recordManualTransaction } from '@/services/ledger';
 import { childColors } from '@/theme/colors';
 
-import { addChild, addChore } from '../../test/builders';
 import { startScenario } from './startScenario';
+import { addChild, addChore } from '../../test/builders';
 
 const SIBLINGS = [
   { name: 'Wolfeschlegelsteinhausenberger', avatar: '🐢' },

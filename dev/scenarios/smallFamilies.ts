@@ -1,8 +1,8 @@
 import type { Platform } from '@/platform/types';
 import { deleteChild } from '@/services/children';
 
-import { addChild, addChore } from '../../test/builders';
 import { startScenario } from './startScenario';
+import { addChild, addChore } from '../../test/builders';
 
 /** No chores or history. Mia has a small balance, Leo a zero balance and Zoe a zero rate. */
 export async function seedFirstDay(platform: Platform): Promise<void> {

@@ -46,7 +46,9 @@ function assertValidParams(params: SqlValue[]): void {
 function convertNumberParamsToReal(source: string, params: SqlValue[]): string {
   let highestPosition = 0;
   return source.replace(PLACEHOLDER_PATTERN, (token, digits: string | undefined) => {
-    if (digits === undefined) return token;
+    if (digits === undefined) {
+      return token;
+    }
     const position = digits === '' ? highestPosition + 1 : Number(digits);
     highestPosition = Math.max(highestPosition, position);
     return typeof params[position - 1] === 'number' ? `(${token} + 0.0)` : token;
@@ -55,7 +57,9 @@ function convertNumberParamsToReal(source: string, params: SqlValue[]): string {
 
 /** Creates an empty in-memory SQLite database with the behavior of expo-sqlite's synchronous API. */
 export function createFakeDatabase(): FakeDatabase {
-  if (!sqlJs) throw new Error('sql.js is not loaded; await loadSqlJs() first');
+  if (!sqlJs) {
+    throw new Error('sql.js is not loaded; await loadSqlJs() first');
+  }
   const { Database: Connection } = sqlJs;
   let connection = new Connection();
   let isInTransaction = false;
@@ -80,10 +84,14 @@ export function createFakeDatabase(): FakeDatabase {
 
   /** Restores `foreign_keys` after a `task` that reopens the connection. */
   function preserveForeignKeys<Result>(task: () => Result): Result {
-    if (isInTransaction) throw new Error('The connection cannot be reopened inside a transaction');
+    if (isInTransaction) {
+      throw new Error('The connection cannot be reopened inside a transaction');
+    }
     const isEnabled = connection.exec('PRAGMA foreign_keys')[0]?.values[0]?.[0] === 1;
     const result = task();
-    if (isEnabled) connection.exec('PRAGMA foreign_keys = ON');
+    if (isEnabled) {
+      connection.exec('PRAGMA foreign_keys = ON');
+    }
     return result;
   }
 

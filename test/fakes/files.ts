@@ -22,7 +22,9 @@ export function createFakeFiles(): FakeFiles {
     },
     async pickFile() {
       const file = queuedFiles.shift();
-      if (!file) return null;
+      if (!file) {
+        return null;
+      }
       cachedFileCount += 1;
       return file;
     },

@@ -16,15 +16,21 @@ export function createFakeSecureStore(): FakeSecureStore {
   return {
     entries,
     async getItem(key) {
-      if (readError) throw readError;
+      if (readError) {
+        throw readError;
+      }
       return entries.get(key) ?? null;
     },
     async setItem(key, value) {
-      if (writeError) throw writeError;
+      if (writeError) {
+        throw writeError;
+      }
       entries.set(key, value);
     },
     async deleteItem(key) {
-      if (writeError) throw writeError;
+      if (writeError) {
+        throw writeError;
+      }
       entries.delete(key);
     },
     setReadError(error) {

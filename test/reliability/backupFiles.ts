@@ -6,7 +6,9 @@ import type { TestPlatform } from '../fakes/platform';
 
 export function getLastExportText(platform: TestPlatform): string {
   const file = platform.files.sharedFiles.at(-1);
-  if (!file) throw new Error('sharedFiles is empty; call exportBackup first');
+  if (!file) {
+    throw new Error('sharedFiles is empty; call exportBackup first');
+  }
   return file.text;
 }
 
@@ -14,6 +16,8 @@ export function getLastExportText(platform: TestPlatform): string {
 export async function pickBackupText(platform: TestPlatform, context: ServiceContext, text: string): Promise<Backup> {
   platform.files.queuePickedFile(text);
   const backup = await pickBackup(context);
-  if (!backup) throw new Error('pickBackup returned null for a queued file');
+  if (!backup) {
+    throw new Error('pickBackup returned null for a queued file');
+  }
   return backup;
 }

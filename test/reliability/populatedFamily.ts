@@ -10,7 +10,9 @@ import { addChild, addChore, addClaim, addInvoice, createTestFamily } from '../b
 function addDeposit(context: ServiceContext, childId: string, amountCents: number): string {
   recordManualTransaction(context, childId, { type: 'deposit', amountCents, note: 'From Grandma' });
   const deposit = selectChildTransactions(context.database, childId).at(-1);
-  if (!deposit) throw new Error(`child ${childId} has no transaction after a deposit`);
+  if (!deposit) {
+    throw new Error(`child ${childId} has no transaction after a deposit`);
+  }
   return deposit.id;
 }
 

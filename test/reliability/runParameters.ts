@@ -5,8 +5,12 @@ export const PROPERTY_TIMEOUT_MS = 3_600_000;
 
 function readIntegerVariable(name: string, defaultValue: number): number {
   const text = process.env[name];
-  if (!text) return defaultValue;
-  if (!/^-?\d+$/.test(text)) throw new Error(`${name} is "${text}"; expected an integer`);
+  if (!text) {
+    return defaultValue;
+  }
+  if (!/^-?\d+$/.test(text)) {
+    throw new Error(`${name} is "${text}"; expected an integer`);
+  }
   return Number(text);
 }
 

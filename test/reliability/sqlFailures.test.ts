@@ -50,7 +50,9 @@ describe('a failure at any SQL statement leaves the database unchanged', () => {
 it('keeps the PIN when erasing the database fails', async () => {
   const { platform, context } = await createPopulatedFamily();
   platform.database.setStatementHook((source) => {
-    if (source === 'COMMIT') throw new Error('Injected failure at COMMIT');
+    if (source === 'COMMIT') {
+      throw new Error('Injected failure at COMMIT');
+    }
   });
 
   await expect(eraseAllData(context)).rejects.toThrow();

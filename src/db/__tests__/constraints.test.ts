@@ -1,5 +1,6 @@
-import { createFakeDatabase } from '../../../test/fakes/database';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
+import { createFakeDatabase } from '@test/fakes/database';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+
 import { deleteFamilyTables, insertFamilyTables } from '../familyTables';
 import { prepareDatabase } from '../prepareDatabase';
 import { runTransaction } from '../sql';

@@ -1,5 +1,6 @@
-import { createFakeDatabase } from '../../../test/fakes/database';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
+import { createFakeDatabase } from '@test/fakes/database';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+
 import { insertFamilyTables, selectFamilyTables } from '../familyTables';
 import { MIGRATIONS } from '../migrations';
 import { prepareDatabase } from '../prepareDatabase';

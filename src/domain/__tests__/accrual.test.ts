@@ -1,4 +1,5 @@
-import { buildAccrualInput, buildMondayAllowance } from '../../../test/builders';
+import { buildAccrualInput, buildMondayAllowance } from '@test/builders';
+
 import { type AccrualInput, calculateAccrual } from '../accrual';
 
 function accrueFromJanuary4(overrides: Partial<AccrualInput>) {

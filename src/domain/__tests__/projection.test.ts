@@ -1,4 +1,5 @@
-import { buildAccrualInput, buildMondayAllowance } from '../../../test/builders';
+import { buildAccrualInput, buildMondayAllowance } from '@test/builders';
+
 import { estimateNextCent } from '../forecast';
 import { estimateGoalDate } from '../goals';
 import { countDoublingDays, projectBalanceCents, sampleProjection } from '../projection';

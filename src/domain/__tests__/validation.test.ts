@@ -1,4 +1,5 @@
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+
 import type { FamilyTables } from '../types';
 import { validateLedger } from '../validation';
 

@@ -2,8 +2,8 @@ import { renderHook } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { motion } from '@/theme/tokens';
+import { advanceTimers, waitUntilIdle } from '@test/appDriver';
 
-import { advanceTimers, waitUntilIdle } from '../../../test/appDriver';
 import { useCountUp } from '../useCountUp';
 
 // Reanimated reads the system setting once, on import.

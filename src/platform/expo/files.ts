@@ -20,7 +20,9 @@ async function pickFile(): Promise<PickedFile | null> {
   // Some Android providers label JSON as application/octet-stream, so the caller validates the content instead.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
   const asset = assets?.[0];
-  if (!asset) return null;
+  if (!asset) {
+    return null;
+  }
 
   // Some providers omit asset.size.
   const file = new File(asset.uri);
@@ -31,7 +33,9 @@ function deleteCachedFiles(): void {
   for (const directoryName of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
     const directory = new Directory(Paths.cache, directoryName);
     try {
-      if (directory.exists) directory.delete();
+      if (directory.exists) {
+        directory.delete();
+      }
     } catch (error) {
       // Cleanup must not block a launch, and the next call retries it.
       console.warn(`Failed to delete cache directory ${directoryName}`, error);
@@ -44,7 +48,9 @@ export function createExpoFiles(): Files {
 
   /** The native modules reject a call while their dialog is open, so a double tap resolves as canceled. */
   async function runExclusively<Result>(openDialog: () => Promise<Result>, canceledResult: Result): Promise<Result> {
-    if (isDialogOpen) return canceledResult;
+    if (isDialogOpen) {
+      return canceledResult;
+    }
     isDialogOpen = true;
     try {
       return await openDialog();

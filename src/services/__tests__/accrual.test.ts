@@ -1,5 +1,4 @@
 import { selectFamilyTables } from '@/db/familyTables';
-
 import {
   addChild,
   addTransaction,
@@ -7,8 +6,9 @@ import {
   createTestFamily,
   listLedgerRows,
   openAppOn,
-} from '../../../test/builders';
-import { createTestPlatform } from '../../../test/fakes/platform';
+} from '@test/builders';
+import { createTestPlatform } from '@test/fakes/platform';
+
 import { runAccrual } from '../accrual';
 import { getChild, updateChild } from '../children';
 import { createServiceContext, getToday } from '../context';

@@ -1,11 +1,11 @@
 import { selectFamilyTables } from '@/db/familyTables';
 import { parseBackup } from '@/domain/backup';
 import type { ErrorCode } from '@/domain/errors';
+import { addChild, addInvoice, createTestFamily, openAppOn, TEST_PIN } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
+import { BACKUP_V1_TEXT, readBackupV1 } from '@test/fixtures/backupV1';
+import { matchErrorCode } from '@test/matchers';
 
-import { addChild, addInvoice, createTestFamily, openAppOn, TEST_PIN } from '../../../test/builders';
-import type { TestPlatform } from '../../../test/fakes/platform';
-import { BACKUP_V1_TEXT, readBackupV1 } from '../../../test/fixtures/backupV1';
-import { matchErrorCode } from '../../../test/matchers';
 import { runAccrual } from '../accrual';
 import { exportBackup, importBackup, pickBackup, restoreFamily } from '../backup';
 import { getChild, listChildren } from '../children';

@@ -1,6 +1,5 @@
 import { selectFamilyTables } from '@/db/familyTables';
 import { validateLedger } from '@/domain/validation';
-
 import {
   addChild,
   addInvoice,
@@ -8,8 +7,9 @@ import {
   createTestFamily,
   listLedgerRows,
   openAppOn,
-} from '../../../test/builders';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
+} from '@test/builders';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+
 import { importBackup } from '../backup';
 import { deleteChild } from '../children';
 import { listUnassignedChores } from '../chores';

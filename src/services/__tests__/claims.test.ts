@@ -1,10 +1,10 @@
 import { selectFamilyTables } from '@/db/familyTables';
 import { CLAIM_STATES, type ClaimState } from '@/domain/types';
+import { addChild, addChore, addClaim, addInvoice, createTestFamily, listLedgerRows } from '@test/builders';
+import type { FakeClock } from '@test/fakes/clock';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+import { matchErrorCode } from '@test/matchers';
 
-import { addChild, addChore, addClaim, addInvoice, createTestFamily, listLedgerRows } from '../../../test/builders';
-import type { FakeClock } from '../../../test/fakes/clock';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
-import { matchErrorCode } from '../../../test/matchers';
 import { importBackup } from '../backup';
 import { getChild, listChildren } from '../children';
 import { setChoreArchived, updateChore } from '../chores';

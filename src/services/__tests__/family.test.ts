@@ -1,7 +1,8 @@
-import { createTestFamily, TEST_PIN } from '../../../test/builders';
-import { createTestPlatform } from '../../../test/fakes/platform';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
-import { matchErrorCode } from '../../../test/matchers';
+import { createTestFamily, TEST_PIN } from '@test/builders';
+import { createTestPlatform } from '@test/fakes/platform';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+import { matchErrorCode } from '@test/matchers';
+
 import { exportBackup, importBackup, restoreFamily } from '../backup';
 import { createServiceContext, type ServiceContext } from '../context';
 import { createFamily, eraseAllData, findFamily, getFamily, updateFamilySettings } from '../family';

@@ -1,15 +1,8 @@
 import { GOAL_STATES, type GoalState } from '@/domain/types';
+import { addChild, addChore, addInvoice, addTransaction, createTestFamily, listLedgerRows } from '@test/builders';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+import { matchErrorCode } from '@test/matchers';
 
-import {
-  addChild,
-  addChore,
-  addInvoice,
-  addTransaction,
-  createTestFamily,
-  listLedgerRows,
-} from '../../../test/builders';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
-import { matchErrorCode } from '../../../test/matchers';
 import { importBackup } from '../backup';
 import { approveInvoice } from '../claims';
 import type { ServiceContext } from '../context';

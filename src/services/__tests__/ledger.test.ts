@@ -1,7 +1,8 @@
-import { addChild, addTransaction, createTestFamily, listLedgerRows, openAppOn } from '../../../test/builders';
-import type { FakeClock } from '../../../test/fakes/clock';
-import { readBackupV1 } from '../../../test/fixtures/backupV1';
-import { matchErrorCode } from '../../../test/matchers';
+import { addChild, addTransaction, createTestFamily, listLedgerRows, openAppOn } from '@test/builders';
+import type { FakeClock } from '@test/fakes/clock';
+import { readBackupV1 } from '@test/fixtures/backupV1';
+import { matchErrorCode } from '@test/matchers';
+
 import { importBackup } from '../backup';
 import { getChild, updateChild } from '../children';
 import type { ServiceContext } from '../context';

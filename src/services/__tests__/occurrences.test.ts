@@ -1,6 +1,7 @@
-import { addChild, addChore, addClaim, addInvoice, createTestFamily, openAppOn } from '../../../test/builders';
-import type { FakeClock } from '../../../test/fakes/clock';
-import { matchErrorCode } from '../../../test/matchers';
+import { addChild, addChore, addClaim, addInvoice, createTestFamily, openAppOn } from '@test/builders';
+import type { FakeClock } from '@test/fakes/clock';
+import { matchErrorCode } from '@test/matchers';
+
 import { restoreOccurrence, setChoreArchived, skipOccurrence, updateChore } from '../chores';
 import { approveInvoice, cancelClaim, claimChore, getClaim, rejectInvoice } from '../claims';
 import type { ServiceContext } from '../context';

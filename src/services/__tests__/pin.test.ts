@@ -1,6 +1,7 @@
-import { createTestFamily, TEST_PIN } from '../../../test/builders';
-import type { TestPlatform } from '../../../test/fakes/platform';
-import { matchErrorCode } from '../../../test/matchers';
+import { createTestFamily, TEST_PIN } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
+import { matchErrorCode } from '@test/matchers';
+
 import { createServiceContext, type ServiceContext } from '../context';
 import { getPinStatus, setPin, verifyPin } from '../pin';
 

@@ -5,8 +5,8 @@ import { addCalendarMonths } from '@/domain/dates';
 import { estimateNextCent } from '@/domain/forecast';
 import { estimateGoalDate } from '@/domain/goals';
 import type { NewChild } from '@/domain/schemas/child';
+import { addChild, addTransaction, createTestFamily, listLedgerRows } from '@test/builders';
 
-import { addChild, addTransaction, createTestFamily, listLedgerRows } from '../../../test/builders';
 import { getAccrualInput, runAccrual } from '../accrual';
 import { getChild } from '../children';
 import { getToday } from '../context';

@@ -1,4 +1,5 @@
-import { addChild, addInvoice, addTransaction, createTestFamily, openAppOn } from '../../../test/builders';
+import { addChild, addInvoice, addTransaction, createTestFamily, openAppOn } from '@test/builders';
+
 import { approveInvoice } from '../claims';
 import { voidTransaction } from '../ledger';
 import { getStatement, shareLedgerCsv } from '../statements';

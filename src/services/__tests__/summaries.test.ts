@@ -5,8 +5,9 @@ import {
   buildMondayAllowance,
   createTestFamily,
   openAppOn,
-} from '../../../test/builders';
-import type { FakeClock } from '../../../test/fakes/clock';
+} from '@test/builders';
+import type { FakeClock } from '@test/fakes/clock';
+
 import { confirmBackupSaved, exportBackup } from '../backup';
 import { dismissSkippedAllowances } from '../children';
 import { approveInvoice } from '../claims';

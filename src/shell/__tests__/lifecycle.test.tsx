@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { exportBackup } from '@/services/backup';
-
-import {
-  advanceTimers,
-  changeAppState,
-  getControl,
-  launchApp,
-  pressButton,
-  waitUntilIdle,
-} from '../../../test/appDriver';
-import { addChild, addChore, createTestFamily } from '../../../test/builders';
-import type { TestPlatform } from '../../../test/fakes/platform';
+import { advanceTimers, changeAppState, getControl, launchApp, pressButton, waitUntilIdle } from '@test/appDriver';
+import { addChild, addChore, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
 
 /** Mia earns 1.00 a day, and the clock is one minute before midnight. */
 async function createFamilyBeforeMidnight() {

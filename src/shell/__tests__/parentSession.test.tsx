@@ -11,10 +11,10 @@ import {
   pressButton,
   restartApp,
   waitUntilIdle,
-} from '../../../test/appDriver';
-import { addChild, createTestFamily } from '../../../test/builders';
-import type { TestPlatform } from '../../../test/fakes/platform';
-import { suspendNextCall } from '../../../test/suspendNextCall';
+} from '@test/appDriver';
+import { addChild, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
+import { suspendNextCall } from '@test/suspendNextCall';
 
 const IDLE_TIMEOUT_MS = 180_000;
 

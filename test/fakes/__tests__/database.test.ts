@@ -45,7 +45,9 @@ describe('statements', () => {
   it('rolls back when the statement hook fails the commit', () => {
     const database = createNotesDatabase();
     database.setStatementHook((source) => {
-      if (source === 'COMMIT') throw new Error('disk is full');
+      if (source === 'COMMIT') {
+        throw new Error('disk is full');
+      }
     });
 
     expect(() => database.withTransactionSync(() => database.execSync('DELETE FROM notes'))).toThrow('disk is full');

@@ -50,7 +50,9 @@ async function runAppCall(call: () => unknown): Promise<ErrorCode | null> {
     await call();
     return null;
   } catch (error) {
-    if (error instanceof DomainError) return error.code;
+    if (error instanceof DomainError) {
+      return error.code;
+    }
     throw error;
   }
 }
@@ -63,7 +65,9 @@ function runModelUpdate(model: Model, update: (draft: Model) => void): ErrorCode
     Object.assign(model, draft);
     return null;
   } catch (error) {
-    if (error instanceof Refusal) return error.code;
+    if (error instanceof Refusal) {
+      return error.code;
+    }
     throw error;
   }
 }

@@ -27,7 +27,9 @@ export const FAMILY_COMMANDS = [
     input: fc.record({ erasesFirst: fc.boolean() }),
     selectTarget: selectNoTarget,
     callApp: async ({ context }, _, { erasesFirst }) => {
-      if (erasesFirst) await eraseAllData(context);
+      if (erasesFirst) {
+        await eraseAllData(context);
+      }
       await createFamily(context, NEW_FAMILY, TEST_PIN);
     },
     updateModel: (model, _, { erasesFirst }) => {

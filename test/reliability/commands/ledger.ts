@@ -25,7 +25,9 @@ function selectBalanceChange(model: Model, selector: Selector, newBalanceCents: 
 }
 
 function selectEntry(model: Model, selector: Selector) {
-  if (selector.scope === 'missing') return { childId: MISSING_ID, entryIndex: 0 };
+  if (selector.scope === 'missing') {
+    return { childId: MISSING_ID, entryIndex: 0 };
+  }
   const entries = model.children.flatMap((child) =>
     child.entries.map(({ type }, entryIndex) => ({ childId: child.id, entryIndex, type })),
   );

@@ -14,8 +14,12 @@ const MALFORMED_DATE_PATTERN = /^(-\d+|\d{5,}|0*NaN)-(\d\d|NaN)-(\d\d|NaN)$/;
 
 /** Returns the numbers and dates within `value` that a screen could not format. */
 function listMalformedValues(value: unknown): unknown[] {
-  if (typeof value === 'number') return Number.isFinite(value) ? [] : [value];
-  if (typeof value === 'string') return MALFORMED_DATE_PATTERN.test(value) ? [value] : [];
+  if (typeof value === 'number') {
+    return Number.isFinite(value) ? [] : [value];
+  }
+  if (typeof value === 'string') {
+    return MALFORMED_DATE_PATTERN.test(value) ? [value] : [];
+  }
   return typeof value === 'object' && value !== null ? Object.values(value).flatMap(listMalformedValues) : [];
 }
 
@@ -47,7 +51,9 @@ export async function createImportCheck() {
   async function expectRefusalOrUsableImport(text: string): Promise<void> {
     const expectedBytes = platform.database.exportBytes();
     const result = await pickBackupText(platform, context, text).catch((error: unknown) => {
-      if (error instanceof DomainError) return error;
+      if (error instanceof DomainError) {
+        return error;
+      }
       throw error;
     });
 

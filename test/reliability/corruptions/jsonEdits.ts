@@ -25,7 +25,9 @@ function isObject(value: unknown): value is JsonObject {
 }
 
 function listFields(parent: unknown, parentPath: string[] = [], rows: unknown[] = [parent]): Field[] {
-  if (!isObject(parent)) return [];
+  if (!isObject(parent)) {
+    return [];
+  }
   return Object.entries(parent).flatMap(([key, value]) => {
     const path = [...parentPath, key];
     const columnValues = rows.filter(isObject).map((row) => row[key]);
@@ -43,10 +45,18 @@ function listEdits(text: string, listValues: (field: Field) => unknown[]): JsonE
 }
 
 function listExtremeValues(value: unknown): unknown[] {
-  if (typeof value === 'number') return [-1, 0, 0.5, 2 ** 31 - 1, 9_999_999_999, Number.MAX_SAFE_INTEGER, 1e300];
-  if (typeof value !== 'string') return [];
-  if (DATE_PATTERN.test(value)) return ['0001-01-01', '1900-01-01', '2027-02-30', '9999-12-31'];
-  if (TIMESTAMP_PATTERN.test(value)) return ['0000-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999Z', 'yesterday'];
+  if (typeof value === 'number') {
+    return [-1, 0, 0.5, 2 ** 31 - 1, 9_999_999_999, Number.MAX_SAFE_INTEGER, 1e300];
+  }
+  if (typeof value !== 'string') {
+    return [];
+  }
+  if (DATE_PATTERN.test(value)) {
+    return ['0001-01-01', '1900-01-01', '2027-02-30', '9999-12-31'];
+  }
+  if (TIMESTAMP_PATTERN.test(value)) {
+    return ['0000-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999Z', 'yesterday'];
+  }
   return ['', 'a\0b', '\uD83D', '__proto__', 'x'.repeat(1000)];
 }
 
@@ -68,9 +78,15 @@ export function listColumnEdits(text: string): JsonEdit[] {
 /** Changes each amount and sequence by one, and each id, type and state to the next different one in its table. */
 export function listRelationEdits(text: string): JsonEdit[] {
   return listEdits(text, ({ path, value, columnValues, rowIndex }) => {
-    if (!RELATION_FIELD_PATTERN.test(path.at(-1) ?? '')) return [];
-    if (typeof value === 'number') return [value + 1];
-    if (Array.isArray(value)) return [['missing-id']];
+    if (!RELATION_FIELD_PATTERN.test(path.at(-1) ?? '')) {
+      return [];
+    }
+    if (typeof value === 'number') {
+      return [value + 1];
+    }
+    if (Array.isArray(value)) {
+      return [['missing-id']];
+    }
     return [[...columnValues.slice(rowIndex), ...columnValues].find((other) => other !== value), 'missing-id'];
   });
 }
@@ -78,7 +94,9 @@ export function listRelationEdits(text: string): JsonEdit[] {
 /** Removes each row, and appends a copy of it with the same id or a new one. */
 export function listRowEdits(text: string): JsonEdit[] {
   return listFields(JSON.parse(text)).flatMap(({ path, value: rows }) => {
-    if (!Array.isArray(rows)) return [];
+    if (!Array.isArray(rows)) {
+      return [];
+    }
     const endPath = [...path, String(rows.length)];
     return rows.filter(isObject).flatMap((row, rowIndex) => [
       { path: [...path, String(rowIndex)], value: undefined },
@@ -90,7 +108,9 @@ export function listRowEdits(text: string): JsonEdit[] {
 
 /** Does nothing when an earlier edit removed the parent of `path`. */
 function applyEdit(parent: unknown, { path: [key, ...nestedPath], value }: JsonEdit): void {
-  if (!isObject(parent) || key === undefined) return;
+  if (!isObject(parent) || key === undefined) {
+    return;
+  }
   if (nestedPath.length > 0) {
     applyEdit(parent[key], { path: nestedPath, value });
   } else if (Array.isArray(parent) && value === undefined) {

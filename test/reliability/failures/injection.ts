@@ -28,7 +28,9 @@ async function runWithFailure(database: FakeDatabase, failureIndex: number, call
   try {
     await call();
   } catch (error) {
-    if (attempt.failedStatement === null) throw error;
+    if (attempt.failedStatement === null) {
+      throw error;
+    }
     attempt.hasThrown = true;
   } finally {
     database.setStatementHook(null);

@@ -38,14 +38,20 @@ function accrueChild({ today, lastAccrualDay }: Model, child: ModelChild): void 
   }
 
   for (const day of listDays(Math.min(lastAccrualDay, child.lastAllowanceDay) + 1, today)) {
-    if (dueDays.includes(day)) creditUpToMaximum(child, 'allowance', allowanceCents, day);
-    if (day > lastAccrualDay && day < today) creditInterest(child, day);
+    if (dueDays.includes(day)) {
+      creditUpToMaximum(child, 'allowance', allowanceCents, day);
+    }
+    if (day > lastAccrualDay && day < today) {
+      creditInterest(child, day);
+    }
   }
   child.lastAllowanceDay = Math.max(child.lastAllowanceDay, today);
 }
 
 export function runAccrual(model: Model): void {
-  if (model.today <= model.lastAccrualDay) return;
+  if (model.today <= model.lastAccrualDay) {
+    return;
+  }
   model.children.forEach((child) => accrueChild(model, child));
   model.lastAccrualDay = model.today - 1;
 }

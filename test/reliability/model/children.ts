@@ -22,7 +22,9 @@ export function createChild(model: Model, id: string, terms: ChildTerms, startin
     skippedAllowanceCents: 0n,
     entries: [],
   });
-  if (startingBalanceCents !== 0) recordDeposit(model, id, startingBalanceCents);
+  if (startingBalanceCents !== 0) {
+    recordDeposit(model, id, startingBalanceCents);
+  }
 }
 
 export function updateChild(model: Model, childId: string, terms: ChildTerms): void {
@@ -33,7 +35,9 @@ export function updateChild(model: Model, childId: string, terms: ChildTerms): v
     terms.allowanceFreq !== child.allowanceFreq ||
     terms.allowanceDay !== child.allowanceDay ||
     terms.allowanceAmountCents !== child.allowanceAmountCents;
-  if (isScheduleChanged) child.lastAllowanceDay = Math.max(child.lastAllowanceDay, model.today);
+  if (isScheduleChanged) {
+    child.lastAllowanceDay = Math.max(child.lastAllowanceDay, model.today);
+  }
   Object.assign(child, terms);
 }
 

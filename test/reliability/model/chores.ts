@@ -4,7 +4,9 @@ import { assertRule, type ChoreTerms, getRow, type Model } from './state';
 export const MAX_REWARD_CENTS = 999_999;
 
 export function isScheduled({ startDay, recurrence, weekdays }: ChoreTerms, day: EpochDay): boolean {
-  if (day < startDay) return false;
+  if (day < startDay) {
+    return false;
+  }
   switch (recurrence) {
     case 'none':
       return day === startDay;

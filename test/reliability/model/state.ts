@@ -99,7 +99,9 @@ export class Refusal extends Error {
 }
 
 export function assertRule(isSatisfied: boolean, code: ErrorCode): asserts isSatisfied {
-  if (!isSatisfied) throw new Refusal(code);
+  if (!isSatisfied) {
+    throw new Refusal(code);
+  }
 }
 
 export function getRow<Row extends { id: string }>(rows: Row[], id: string): Row {

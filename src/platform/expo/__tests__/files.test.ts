@@ -137,5 +137,6 @@ describe('deleteCachedFiles', () => {
 
     deleteSpy.mockRestore();
     expect(warnSpy).toHaveBeenCalledWith('Failed to delete cache directory exports', expect.any(Error));
+    jest.mocked(console.warn).mockClear();
   });
 });

@@ -1,16 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { NewChild } from '@/domain/schemas/child';
-
-import {
-  changeAppState,
-  getControl,
-  launchApp,
-  pressButton,
-  queryControl,
-  selectTab,
-} from '../../../../test/appDriver';
-import { addChild, addClaim, addInvoice, createTestFamily } from '../../../../test/builders';
+import { changeAppState, getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { addChild, addClaim, addInvoice, createTestFamily } from '@test/builders';
 
 const ONE_DOLLAR_A_DAY = { startingBalanceCents: 100_000, annualRateBasisPoints: 3650 };
 const SMALL_BALANCE = { startingBalanceCents: 1000, annualRateBasisPoints: 500 };

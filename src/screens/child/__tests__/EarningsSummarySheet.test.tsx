@@ -1,22 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { approveInvoice } from '@/services/claims';
-
-import {
-  changeAppState,
-  getControl,
-  launchApp,
-  pressButton,
-  queryControl,
-  waitUntilIdle,
-} from '../../../../test/appDriver';
-import {
-  addChild,
-  addInvoice,
-  addTransaction,
-  buildMondayAllowance,
-  createTestFamily,
-} from '../../../../test/builders';
+import { changeAppState, getControl, launchApp, pressButton, queryControl, waitUntilIdle } from '@test/appDriver';
+import { addChild, addInvoice, addTransaction, buildMondayAllowance, createTestFamily } from '@test/builders';
 
 const TITLE = 'Since your last visit';
 

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { voidTransaction } from '@/services/ledger';
-
-import { getControl, launchApp, pressButton, queryControl, selectTab } from '../../../../test/appDriver';
-import { addChild, addTransaction, createTestFamily, openAppOn } from '../../../../test/builders';
-import { launchChildDetail } from '../../../../test/ledgerDriver';
+import { getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { addChild, addTransaction, createTestFamily, openAppOn } from '@test/builders';
+import { launchChildDetail } from '@test/ledgerDriver';
 
 /** January has deposits of 10.00 and 3.00 and a withdrawal of 4.00. The last two are voided in March. */
 async function openMarchStatement() {

@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { getChild } from '@/services/children';
 import { approveInvoice } from '@/services/claims';
 import { voidTransaction } from '@/services/ledger';
-
-import { launchApp, pressButton, queryControl, selectTab } from '../../../../test/appDriver';
-import { addChild, addInvoice, addTransaction, createTestFamily, openAppOn } from '../../../../test/builders';
-import { launchChildDetail, voidLedgerRow } from '../../../../test/ledgerDriver';
+import { launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { addChild, addInvoice, addTransaction, createTestFamily, openAppOn } from '@test/builders';
+import { launchChildDetail, voidLedgerRow } from '@test/ledgerDriver';
 
 it('names the child and the amount before a void, and says that interest stays', async () => {
   const { platform, context } = await createTestFamily();

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createServiceContext } from '@/services/context';
 import { setPin } from '@/services/pin';
-
 import {
   changeAppState,
   createPin,
@@ -14,10 +13,10 @@ import {
   pressButton,
   restartApp,
   selectOption,
-} from '../../../../test/appDriver';
-import { createTestPlatform } from '../../../../test/fakes/platform';
-import { BACKUP_V1_TEXT } from '../../../../test/fixtures/backupV1';
-import { suspendNextCall } from '../../../../test/suspendNextCall';
+} from '@test/appDriver';
+import { createTestPlatform } from '@test/fakes/platform';
+import { BACKUP_V1_TEXT } from '@test/fixtures/backupV1';
+import { suspendNextCall } from '@test/suspendNextCall';
 
 async function openPinCreation(platform = createTestPlatform()) {
   await launchApp(platform);

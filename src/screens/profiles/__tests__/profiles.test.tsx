@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { confirmBackupSaved } from '@/services/backup';
 import type { ServiceContext } from '@/services/context';
 import { findFamily } from '@/services/family';
-
 import {
   changeAppState,
   createPin,
@@ -17,10 +16,10 @@ import {
   queryControl,
   restartApp,
   waitUntilIdle,
-} from '../../../../test/appDriver';
-import { addChild, addInvoice, createTestFamily } from '../../../../test/builders';
-import type { TestPlatform } from '../../../../test/fakes/platform';
-import { suspendNextCall } from '../../../../test/suspendNextCall';
+} from '@test/appDriver';
+import { addChild, addInvoice, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
+import { suspendNextCall } from '@test/suspendNextCall';
 
 let platform: TestPlatform;
 let context: ServiceContext;

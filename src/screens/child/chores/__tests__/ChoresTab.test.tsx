@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteChild } from '@/services/children';
 import { claimChore, listChildClaims } from '@/services/claims';
-
-import { changeAppState, getControl, launchApp, pressButton, selectOption } from '../../../../../test/appDriver';
-import { addChild, addChore, createTestFamily } from '../../../../../test/builders';
-import type { TestPlatform } from '../../../../../test/fakes/platform';
+import { changeAppState, getControl, launchApp, pressButton, selectOption } from '@test/appDriver';
+import { addChild, addChore, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
 
 async function openChoresTab(platform: TestPlatform) {
   await launchApp(platform);

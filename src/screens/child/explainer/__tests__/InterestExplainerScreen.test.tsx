@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, launchApp, pressButton, selectOption, selectTab } from '../../../../../test/appDriver';
-import { addChild, createTestFamily } from '../../../../../test/builders';
+import { getControl, launchApp, pressButton, selectOption, selectTab } from '@test/appDriver';
+import { addChild, createTestFamily } from '@test/builders';
 
 /** Mia's rate is 10%. */
 async function openStep(stepNumber: number, startingBalanceCents = 20_000) {

@@ -4,9 +4,8 @@ import { MAX_OPEN_GOALS } from '@/domain/goals';
 import type { NewChild } from '@/domain/schemas/child';
 import type { Platform } from '@/platform/types';
 import { createGoal, declinePurchase, getGoal, requestPurchase } from '@/services/goals';
-
-import { fillField, getControl, launchApp, pressButton, queryControl, selectTab } from '../../../../../test/appDriver';
-import { addChild, addChore, buildMondayAllowance, createTestFamily } from '../../../../../test/builders';
+import { fillField, getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { addChild, addChore, buildMondayAllowance, createTestFamily } from '@test/builders';
 
 /** Mia has 20.00 and saves for a kite. */
 async function createFamilyWithGoal(priceCents: number, childOverrides?: Partial<NewChild>) {

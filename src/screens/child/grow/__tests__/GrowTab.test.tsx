@@ -4,10 +4,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_BALANCE_CENTS } from '@/domain/money';
 import { HORIZON_MONTH_STOPS } from '@/domain/projection';
 import type { NewChild } from '@/domain/schemas/child';
-
-import { getControl, launchApp, pressButton, selectTab, waitUntilIdle } from '../../../../../test/appDriver';
-import { addChild, buildMondayAllowance, createTestFamily } from '../../../../../test/builders';
-import { adjustHorizon, getHorizonSlider } from '../../../../../test/horizonSlider';
+import { getControl, launchApp, pressButton, selectTab, waitUntilIdle } from '@test/appDriver';
+import { addChild, buildMondayAllowance, createTestFamily } from '@test/builders';
+import { adjustHorizon, getHorizonSlider } from '@test/horizonSlider';
 
 /** Mia has 100.00 at 10% unless overridden. */
 async function openGrowTab(overrides?: Partial<NewChild>) {

@@ -3,10 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { setChoreArchived, updateChore } from '@/services/chores';
 import { approveInvoice, getClaim, rejectInvoice } from '@/services/claims';
 import { recordChildVisit } from '@/services/earnings';
-
-import { fillField, getControl, launchApp, pressButton, queryControl, selectTab } from '../../../../../test/appDriver';
-import { addChild, addClaim, addInvoice, createTestFamily } from '../../../../../test/builders';
-import type { TestPlatform } from '../../../../../test/fakes/platform';
+import { fillField, getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { addChild, addClaim, addInvoice, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
 
 async function openMyWork(platform: TestPlatform) {
   await launchApp(platform);

@@ -2,16 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_BALANCE_CENTS } from '@/domain/money';
 import { createGoal } from '@/services/goals';
-
-import { getControl, pressButton, waitUntilIdle } from '../../../../../test/appDriver';
-import {
-  addChild,
-  addTransaction,
-  buildMondayAllowance,
-  createTestFamily,
-  openAppOn,
-} from '../../../../../test/builders';
-import { enterAmount, launchChildDetail, listLedgerRowNames, voidLedgerRow } from '../../../../../test/ledgerDriver';
+import { getControl, pressButton, waitUntilIdle } from '@test/appDriver';
+import { addChild, addTransaction, buildMondayAllowance, createTestFamily, openAppOn } from '@test/builders';
+import { enterAmount, launchChildDetail, listLedgerRowNames, voidLedgerRow } from '@test/ledgerDriver';
 
 it.each([
   [{ annualRateBasisPoints: 725, ...buildMondayAllowance(500) }, '7.25% a year · $5.00 every Monday'],

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, getControl, pressButton, waitUntilIdle } from '../../../../../test/appDriver';
-import { addChild, createTestFamily, listLedgerRows } from '../../../../../test/builders';
-import { failDatabaseWrites } from '../../../../../test/failDatabaseWrites';
-import type { TestPlatformOptions } from '../../../../../test/fakes/platform';
-import { enterAmount, launchChildDetail, listLedgerRowNames } from '../../../../../test/ledgerDriver';
+import { fillField, getControl, pressButton, waitUntilIdle } from '@test/appDriver';
+import { addChild, createTestFamily, listLedgerRows } from '@test/builders';
+import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import type { TestPlatformOptions } from '@test/fakes/platform';
+import { enterAmount, launchChildDetail, listLedgerRowNames } from '@test/ledgerDriver';
 
 async function openSheet(action: 'Deposit' | 'Withdraw', startingBalanceCents = 0, options?: TestPlatformOptions) {
   const family = await createTestFamily(options);

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { listChildren } from '@/services/children';
-
-import { enterPin, fillField, getControl, pressButton, selectOption } from '../../../../../test/appDriver';
-import { addChild, createTestFamily } from '../../../../../test/builders';
-import { failDatabaseWrites } from '../../../../../test/failDatabaseWrites';
-import type { TestPlatformOptions } from '../../../../../test/fakes/platform';
-import { launchChildDetail } from '../../../../../test/ledgerDriver';
+import { enterPin, fillField, getControl, pressButton, selectOption } from '@test/appDriver';
+import { addChild, createTestFamily } from '@test/builders';
+import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import type { TestPlatformOptions } from '@test/fakes/platform';
+import { launchChildDetail } from '@test/ledgerDriver';
 
 /** Mia has 10.00 at 7.25%, and 3.50 on Fridays. */
 async function openEditChild(options?: TestPlatformOptions) {

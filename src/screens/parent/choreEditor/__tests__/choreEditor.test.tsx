@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getChore, listChores, setChoreArchived } from '@/services/chores';
-
 import {
   fillField,
   getControl,
@@ -12,8 +11,8 @@ import {
   queryControl,
   selectOption,
   waitUntilIdle,
-} from '../../../../../test/appDriver';
-import { addChild, addClaim, createTestFamily } from '../../../../../test/builders';
+} from '@test/appDriver';
+import { addChild, addClaim, createTestFamily } from '@test/builders';
 
 describe('new chore', () => {
   async function openNewChore() {

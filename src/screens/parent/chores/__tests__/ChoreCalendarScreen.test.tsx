@@ -4,7 +4,6 @@ import { deleteChild, getChild } from '@/services/children';
 import { getChore, setChoreArchived, skipOccurrence, updateChore } from '@/services/chores';
 import { claimChore, getClaim } from '@/services/claims';
 import { updateFamilySettings } from '@/services/family';
-
 import {
   advanceTimers,
   getControl,
@@ -14,9 +13,9 @@ import {
   queryControl,
   selectOption,
   waitUntilIdle,
-} from '../../../../../test/appDriver';
-import { addChild, addChore, addClaim, addInvoice, createTestFamily } from '../../../../../test/builders';
-import type { TestPlatform } from '../../../../../test/fakes/platform';
+} from '@test/appDriver';
+import { addChild, addChore, addClaim, addInvoice, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
 
 async function openCalendar(platform: TestPlatform) {
   await launchApp(platform);

@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { NewChild } from '@/domain/schemas/child';
 import type { LocalDate } from '@/domain/types';
-
-import { getControl, launchApp, openParentDashboard, pressButton, queryControl } from '../../../../../test/appDriver';
-import { addChild, addInvoice, buildMondayAllowance, createTestFamily } from '../../../../../test/builders';
+import { getControl, launchApp, openParentDashboard, pressButton, queryControl } from '@test/appDriver';
+import { addChild, addInvoice, buildMondayAllowance, createTestFamily } from '@test/builders';
 
 /** The child is created on Monday 4 January 2027. */
 async function openDashboardOn(date: LocalDate, child?: Partial<NewChild>) {

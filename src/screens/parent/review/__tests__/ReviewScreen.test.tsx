@@ -5,7 +5,6 @@ import { updateChore } from '@/services/chores';
 import { claimChore, getClaim, submitInvoice } from '@/services/claims';
 import type { ServiceContext } from '@/services/context';
 import { createGoal, getGoal, requestPurchase } from '@/services/goals';
-
 import {
   fillField,
   getControl,
@@ -14,7 +13,7 @@ import {
   pressButton,
   selectOption,
   waitUntilIdle,
-} from '../../../../../test/appDriver';
+} from '@test/appDriver';
 import {
   addChild,
   addChore,
@@ -23,8 +22,9 @@ import {
   addTransaction,
   createTestFamily,
   listLedgerRows,
-} from '../../../../../test/builders';
-import type { TestPlatform } from '../../../../../test/fakes/platform';
+} from '@test/builders';
+import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import type { TestPlatform } from '@test/fakes/platform';
 
 async function openReview(platform: TestPlatform) {
   await launchApp(platform);
@@ -84,9 +84,7 @@ describe('invoices', () => {
     const { platform, context } = await createTestFamily();
     addInvoice(context, addChild(context));
     await openReview(platform);
-    platform.database.setStatementHook((source) => {
-      if (source === 'COMMIT') throw new Error('disk is full');
-    });
+    failDatabaseWrites(platform.database);
 
     await pressButton('Approve Walk the dog for Mia');
 

@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectFamilyTables } from '@/db/familyTables';
 import type { ServiceContext } from '@/services/context';
 import { getFamily } from '@/services/family';
-
 import {
   enterPin,
   enterWrongPins,
@@ -12,11 +11,11 @@ import {
   openParentDashboard,
   openSettings,
   pressButton,
-} from '../../../../../test/appDriver';
-import { addChild, createTestFamily } from '../../../../../test/builders';
-import type { TestPlatform } from '../../../../../test/fakes/platform';
-import { BACKUP_V1_TEXT } from '../../../../../test/fixtures/backupV1';
-import { suspendNextCall } from '../../../../../test/suspendNextCall';
+} from '@test/appDriver';
+import { addChild, createTestFamily } from '@test/builders';
+import type { TestPlatform } from '@test/fakes/platform';
+import { BACKUP_V1_TEXT } from '@test/fixtures/backupV1';
+import { suspendNextCall } from '@test/suspendNextCall';
 
 let platform: TestPlatform;
 let context: ServiceContext;

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import type { ServiceContext } from '@/services/context';
 import { findFamily, getFamily } from '@/services/family';
 import { verifyPin } from '@/services/pin';
-
 import {
   createPin,
   enterPin,
@@ -14,20 +13,13 @@ import {
   openSettings,
   pressButton,
   selectOption,
-} from '../../../../../test/appDriver';
-import { addChild, createTestFamily, TEST_PIN } from '../../../../../test/builders';
-import type { TestPlatform } from '../../../../../test/fakes/platform';
+} from '@test/appDriver';
+import { addChild, createTestFamily, TEST_PIN } from '@test/builders';
+import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import type { TestPlatform } from '@test/fakes/platform';
 
 let platform: TestPlatform;
 let context: ServiceContext;
-
-function failCommits() {
-  platform.database.setStatementHook((source) => {
-    if (source === 'COMMIT') {
-      throw new Error('disk full');
-    }
-  });
-}
 
 beforeEach(async () => {
   ({ platform, context } = await createTestFamily());
@@ -47,7 +39,7 @@ it('renames the family', async () => {
 it('keeps the typed name when it cannot be saved', async () => {
   await pressButton('Family name');
   await fillField('Family name', 'The Okafors');
-  failCommits();
+  failDatabaseWrites(platform.database);
 
   await pressButton('Save');
 
@@ -146,7 +138,7 @@ describe('Erase all data', () => {
   });
 
   it('reports a failed write and keeps the family', async () => {
-    failCommits();
+    failDatabaseWrites(platform.database);
 
     await pressButton('Erase everything');
     await enterPin();
