@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,6 +13,7 @@ import { CONTENT_MAX_WIDTH } from '@/theme/tokens';
 import { DialogHost } from './DialogHost';
 import { SheetBody } from './SheetBody';
 import { SheetDismissContext } from './SheetDismissContext';
+import { useScrollOverflow } from './useScrollOverflow';
 import { useSheetTransition } from './useSheetTransition';
 
 /** The handle and the header. While the body scrolls, a drag can start only here. */
@@ -39,9 +40,7 @@ export function BottomSheet({ header, footer, dialog, children }: BottomSheetPro
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { sheetStyle, backdropStyle, dragGesture, dismissSheet } = useSheetTransition();
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isBodyScrollable = Math.round(contentHeight) > Math.round(viewportHeight);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // Above the keyboard of a short window, the header and the footer would leave no room for the focused input.
   const isBodyOnly = useIsShortWindow() && isKeyboardVisible;
@@ -60,7 +59,7 @@ export function BottomSheet({ header, footer, dialog, children }: BottomSheetPro
             <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
               <Backdrop onPress={dismissSheet} />
             </Animated.View>
-            <GestureDetector gesture={dragGesture.hitSlop(isBodyScrollable ? HEADER_DRAG_AREA : 0)}>
+            <GestureDetector gesture={dragGesture.hitSlop(isOverflowing ? HEADER_DRAG_AREA : 0)}>
               <Animated.View style={[styles.sheet, sheetStyle]}>
                 <View
                   role="dialog"
@@ -72,12 +71,7 @@ export function BottomSheet({ header, footer, dialog, children }: BottomSheetPro
                 >
                   <View className="my-2.5 h-1 w-9 self-center rounded-full bg-muted/30" />
                   {header && !isBodyOnly ? <View className="px-sheet-gutter pb-2">{header}</View> : null}
-                  <SheetBody
-                    onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-                    onContentSizeChange={(_width, height) => setContentHeight(height)}
-                  >
-                    {children}
-                  </SheetBody>
+                  <SheetBody {...measurementProps}>{children}</SheetBody>
                   {footer && !isBodyOnly ? <View className="gap-1 px-sheet-gutter pb-3 pt-1">{footer}</View> : null}
                 </View>
               </Animated.View>

@@ -5,25 +5,21 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useAndroidBackButton } from '@/components/ui/useAndroidBackButton';
 import { HEADER_MAX_FONT_SCALE } from '@/theme/tokens';
 
 interface HeaderProps {
   title?: string;
   /** An `IconButton` at the right edge. */
   action?: ReactNode;
-  /** Replaces `navigation.goBack` and Android's back button, for a screen with several steps. */
-  onBack?: () => void;
 }
 
-export function Header({ title, action, onBack }: HeaderProps): ReactElement {
+export function Header({ title, action }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  useAndroidBackButton(onBack);
 
   return (
     <View className="flex-row items-center gap-2 px-gutter pb-3 pt-2">
-      <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       <View className="flex-1">
         {title ? (
           <Text

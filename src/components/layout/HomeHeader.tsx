@@ -13,7 +13,7 @@ export function HomeHeader({ title, leading, action }: HomeHeaderProps): ReactEl
   return (
     <View className="flex-row items-center gap-3 px-gutter pb-3 pt-2">
       {leading}
-      <Text variant="title" numberOfLines={2} className="flex-1">
+      <Text variant="title" numberOfLines={2} className="min-w-0 flex-1">
         {title}
       </Text>
       {action}

@@ -9,6 +9,7 @@ import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { spacing } from '@/theme/tokens';
 
 import { DialogHost } from './DialogHost';
+import { useScrollOverflow } from './useScrollOverflow';
 
 const COLUMN_CLASSES = 'w-full max-w-content self-center';
 
@@ -34,6 +35,7 @@ interface ScreenProps {
 export function Screen({ header, footer, tabBar, dialog, scrollable = true, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const scrollInset = footer || tabBar ? 0 : insets.bottom;
   // A short window has room only for the focused input, so its footer stays behind the keyboard.
@@ -49,6 +51,7 @@ export function Screen({ header, footer, tabBar, dialog, scrollable = true, chil
         <View className={COLUMN_CLASSES}>{header}</View>
         {scrollable ? (
           <KeyboardAwareScrollView
+            {...measurementProps}
             tabIndex={0}
             bottomOffset={caretOffset}
             keyboardShouldPersistTaps="handled"
@@ -65,7 +68,11 @@ export function Screen({ header, footer, tabBar, dialog, scrollable = true, chil
         {footer ? (
           <KeyboardStickyView enabled={!isShortWindow} offset={{ opened: insets.bottom }}>
             <View
-              className={cx(COLUMN_CLASSES, 'gap-1 bg-background px-gutter pb-3 pt-2')}
+              className={cx(
+                COLUMN_CLASSES,
+                'gap-1 border-t bg-background px-gutter pb-3 pt-2',
+                isOverflowing ? 'border-muted/20' : 'border-background',
+              )}
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >
               {footer}

@@ -14,7 +14,9 @@ export function SheetBody({ children, ...scrollViewProps }: SheetBodyProps): Rea
 
   useEffect(() => {
     const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
+      if (!contentRef.current) {
+        return;
+      }
 
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(top - INPUT_TOP_OFFSET, 0) });

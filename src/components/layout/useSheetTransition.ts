@@ -34,7 +34,9 @@ export function useSheetTransition(): SheetTransition {
 
   function removeRoute(): void {
     // Another action can remove the route during the exit animation.
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   function dismissSheet(): void {
@@ -48,7 +50,9 @@ export function useSheetTransition(): SheetTransition {
     Keyboard.dismiss();
     translateY.set(
       withTiming(windowHeight, { duration: motion.fadeDurationMs }, (isFinished) => {
-        if (isFinished) scheduleOnRN(removeRoute);
+        if (isFinished) {
+          scheduleOnRN(removeRoute);
+        }
       }),
     );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -22,7 +22,11 @@ const particles = particleColors.map((color, index) => ({
 /** Falls once from the top of its parent on mount. Change its `key` to replay it. */
 export function Confetti(): ReactElement | null {
   const isMotionReduced = useReducedMotion();
-  if (isMotionReduced) return null;
+  // Mounting the particles in a second render keeps their cost out of the tap that shows them.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isMotionReduced || isFirstRender) {
+    return null;
+  }
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">

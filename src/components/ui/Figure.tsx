@@ -8,8 +8,12 @@ import { Text } from './Text';
 
 /** Upper bounds for the heavy weights of San Francisco and Roboto. */
 function estimateCharacterWidthEm(character: string): number {
-  if (/[.,\s]/.test(character)) return 0.32;
-  if (/[\d$€£+−-]/.test(character)) return 0.68;
+  if (/[.,\s]/.test(character)) {
+    return 0.32;
+  }
+  if (/[\d$€£+−-]/.test(character)) {
+    return 0.68;
+  }
   return 1;
 }
 

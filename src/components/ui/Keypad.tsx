@@ -58,7 +58,9 @@ export function Keypad({ variant, onKeyPress, decimalSeparator, disabled }: Keyp
   };
 
   function renderKey(key: KeypadKey): ReactElement {
-    if (key === 'decimal' && !decimalSeparator) return <View key={key} className="shrink" style={keyStyle} />;
+    if (key === 'decimal' && !decimalSeparator) {
+      return <View key={key} className="shrink" style={keyStyle} />;
+    }
 
     return (
       <PressableScale

@@ -8,7 +8,8 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
 /** `trailing` and then `leading` wrap onto their own lines when they would leave the title less than this width. */
-const MIN_TITLE_WIDTH = 88;
+const MIN_TITLE_WIDTHS = { short: 88, long: 170 };
+const MAX_SHORT_TITLE_LENGTH = 24;
 const ROW_CLASSES = 'min-h-control flex-row flex-wrap content-center items-center gap-x-3 gap-y-1.5 px-3.5 py-3';
 
 interface ListRowProps {
@@ -35,15 +36,19 @@ export function ListRow({
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const titleStyle = { flexBasis: MIN_TITLE_WIDTH * fontScale };
+  const minTitleWidth = MIN_TITLE_WIDTHS[title.length > MAX_SHORT_TITLE_LENGTH ? 'long' : 'short'];
+  const titleStyle = { flexBasis: minTitleWidth * fontScale };
 
   const content = (
     <>
       {leading}
-      <View className="shrink grow flex-row items-center gap-3" style={titleStyle}>
+      <View
+        className="shrink grow flex-row items-center gap-3"
+        style={{ flexBasis: MIN_TITLE_WIDTHS.short * fontScale }}
+      >
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
           <View className="shrink grow" style={titleStyle}>
-            <Text variant="strong" tone={titleTone}>
+            <Text variant="strong" tone={titleTone} className="text-left">
               {title}
             </Text>
             {subtitle ? (

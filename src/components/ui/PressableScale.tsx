@@ -36,7 +36,9 @@ export function PressableScale({
       )}
       onPress={(event) => {
         // A route still receives touches while it loses focus, so a double tap would navigate twice.
-        if (navigation && !navigation.isFocused()) return;
+        if (navigation && !navigation.isFocused()) {
+          return;
+        }
 
         reportInput?.();
         onPress?.(event);

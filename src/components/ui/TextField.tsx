@@ -18,7 +18,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'children' | 'style
 }
 
 function getBorderClass(hasError: boolean, isFocused: boolean): string {
-  if (hasError) return 'border-danger';
+  if (hasError) {
+    return 'border-danger';
+  }
   return isFocused ? 'border-primary-text' : 'border-border';
 }
 

@@ -7,6 +7,8 @@ import { AccessibilityInfo } from 'react-native';
  */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

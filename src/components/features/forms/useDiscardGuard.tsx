@@ -1,11 +1,9 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-
-/** The actions of the back button, the back gesture and a sheet's dismissal. */
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 
 interface DiscardGuard {
   /** Pass it as the `dialog` of the `Screen` or `BottomSheet`. */
@@ -21,11 +19,11 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isClosingRef = useRef(false);
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type) && !isClosingRef.current) {
-      setBlockedAction(action);
-    } else {
+  useBackInterceptor(isDirty, (action) => {
+    if (isClosingRef.current) {
       navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
     }
   });
 

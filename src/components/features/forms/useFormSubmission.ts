@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { type ServiceOperation, useSubmitMutation } from '@/hooks/useServiceMutation';
 import { useShowToast } from '@/hooks/useShowToast';
@@ -25,8 +26,9 @@ export function useFormSubmission<Values extends FieldValues, Input>({
   saveInput,
   successMessage,
 }: FormSubmissionOptions<Values, Input>): FormSubmission {
+  const { t } = useTranslation();
   const showToast = useShowToast();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
   const { discardDialog, closeForm } = useDiscardGuard(isDirty);
   const { mutate, errorMessage } = useSubmitMutation(saveInput, () => {
     closeForm();
@@ -36,5 +38,8 @@ export function useFormSubmission<Values extends FieldValues, Input>({
   });
   const validateAndSave = form.handleSubmit((input) => mutate(input));
 
-  return { submitForm: () => void validateAndSave(), errorMessage, discardDialog };
+  // The field with the message can be scrolled out of view.
+  const invalidFormMessage = Object.keys(errors).length > 0 ? t('validation.formInvalid') : undefined;
+
+  return { submitForm: () => void validateAndSave(), errorMessage: invalidFormMessage ?? errorMessage, discardDialog };
 }

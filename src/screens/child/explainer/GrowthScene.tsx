@@ -78,7 +78,7 @@ export function GrowthScene({ stages, conclusion }: GrowthSceneProps): ReactElem
           );
         })}
       </View>
-      <View aria-live="polite" className="bg-card px-4 py-3.5">
+      <View collapsable={false} aria-live="polite" className="bg-card px-4 py-3.5">
         <Text variant="strong" tone="success" className="text-center">
           {conclusion}
         </Text>

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { createInterestLesson } from '@/domain/interestLesson';
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import type { ScreenProps } from '@/navigation/types';
@@ -25,14 +26,15 @@ export function InterestExplainerScreen({ navigation, route }: ScreenProps<'Inte
   const { formatMoney, formatRate } = useFormatters();
   const lesson = createInterestLesson(useServiceQuery(getChild, route.params.childId));
   const [stepNumber, setStepNumber] = useState(1);
-  const closeExplainer = (): void => navigation.goBack();
+  const closeExplainer = (): void => navigation.popTo('ChildHome', route.params);
+
+  useBackInterceptor(stepNumber > 1, () => setStepNumber(stepNumber - 1));
 
   return (
     <Screen
       header={
         <Header
           title={t('explainer.title')}
-          onBack={stepNumber > 1 ? () => setStepNumber(stepNumber - 1) : undefined}
           action={stepNumber > 1 && <IconButton icon="close" label={t('common.close')} onPress={closeExplainer} />}
         />
       }

@@ -16,7 +16,7 @@ export function StepLayout({ title, message, children }: StepLayoutProps): React
 
   return (
     <View className="grow justify-center gap-4">
-      <View aria-live="polite" className="gap-1.5">
+      <View className="gap-1.5">
         <Text variant="title" className="text-center">
           {title}
         </Text>

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { cx } from 'class-variance-authority';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Keypad, type KeypadKey } from '@/components/ui/Keypad';
 import { Pill } from '@/components/ui/Pill';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
 import { findBalanceError } from '@/domain/ledger';
 import { parseAmountCents } from '@/domain/money';
 import { manualTransactionFormSchema, MAX_TRANSACTION_NOTE_LENGTH } from '@/domain/schemas/transaction';
@@ -31,6 +33,7 @@ export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction
   const formatters = useFormatters();
   const { haptics, locale } = useRuntime();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow();
   const { childId, type } = route.params;
   const child = useServiceQuery(getChild, childId);
 
@@ -68,7 +71,6 @@ export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction
           accessible
           role="group"
           aria-label={t('ledger.amountLabel', { amount: amountText })}
-          aria-live="polite"
           className="self-stretch"
         >
           <Figure tone={amountField.value ? 'neutral' : 'muted'}>{amountText}</Figure>
@@ -82,17 +84,20 @@ export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction
           />
         )}
       </View>
-      <FormTextField
-        control={form.control}
-        name="note"
-        variant="sheet"
-        label={t('ledger.note')}
-        placeholder={t('ledger.notePlaceholder')}
-        maxLength={MAX_TRANSACTION_NOTE_LENGTH}
-      />
-      {!isKeyboardVisible && (
-        <Keypad variant="wide" decimalSeparator={locale.decimalSeparator} onKeyPress={handleKeyPress} />
-      )}
+      {/* In a short window, the keypad comes first so that it is visible without scrolling. */}
+      <View className={cx('gap-3', isShortWindow && 'flex-col-reverse')}>
+        <FormTextField
+          control={form.control}
+          name="note"
+          variant="sheet"
+          label={t('ledger.note')}
+          placeholder={t('ledger.notePlaceholder')}
+          maxLength={MAX_TRANSACTION_NOTE_LENGTH}
+        />
+        {!isKeyboardVisible && (
+          <Keypad variant="wide" decimalSeparator={locale.decimalSeparator} onKeyPress={handleKeyPress} />
+        )}
+      </View>
     </FormSheet>
   );
 }

@@ -17,10 +17,11 @@ export type ClaimAction =
 interface ClaimActionDialogProps {
   occurrence: Occurrence;
   action: ClaimAction;
+  onPaid: () => void;
   onClose: () => void;
 }
 
-export function ClaimActionDialog({ occurrence, action, onClose }: ClaimActionDialogProps): ReactElement {
+export function ClaimActionDialog({ occurrence, action, onPaid, onClose }: ClaimActionDialogProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useRuntime();
   const { formatMoney } = useFormatters();
@@ -43,6 +44,9 @@ export function ClaimActionDialog({ occurrence, action, onClose }: ClaimActionDi
   const submission = useSubmitMutation(runAction, () => {
     haptics.playPattern('success');
     onClose();
+    if (!isCancellation) {
+      onPaid();
+    }
   });
 
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { SheetHeader } from '@/components/layout/SheetHeader';
+import { Confetti } from '@/components/ui/Confetti';
 import { EmojiTile } from '@/components/ui/EmojiTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { Notice } from '@/components/ui/Notice';
@@ -46,6 +47,7 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
   const occurrence = useServiceQuery(getOccurrence, route.params);
   const children = useServiceQuery(listChildren);
   const [action, setAction] = useState<ClaimAction | null>(null);
+  const [paymentCount, setPaymentCount] = useState(0);
   const { chore, date, claims } = occurrence;
   const noticeKey = findNoticeKey(occurrence, claimWindow);
 
@@ -63,7 +65,16 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
         />
       }
       footer={<OccurrenceActions occurrence={occurrence} />}
-      dialog={action && <ClaimActionDialog occurrence={occurrence} action={action} onClose={() => setAction(null)} />}
+      dialog={
+        action && (
+          <ClaimActionDialog
+            occurrence={occurrence}
+            action={action}
+            onPaid={() => setPaymentCount(paymentCount + 1)}
+            onClose={() => setAction(null)}
+          />
+        )
+      }
     >
       {chore.description !== '' && <Text tone="muted">{chore.description}</Text>}
       {noticeKey !== null && <Notice message={t(`chores.notices.${noticeKey}`)} />}
@@ -74,6 +85,7 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
           ))}
         </ListCard>
       )}
+      {paymentCount > 0 && <Confetti key={paymentCount} />}
     </BottomSheet>
   );
 }
