@@ -12,16 +12,17 @@ export function prepareDatabase(database: Database): void {
     throw new Error(`user_version ${appliedCount} exceeds the supported version ${MIGRATIONS.length}`);
   }
 
+  // Erased names and notes would stay readable in a write-ahead log and, without secure_delete, in free pages.
+  database.execSync('PRAGMA journal_mode = DELETE; PRAGMA synchronous = EXTRA; PRAGMA secure_delete = ON');
   // Foreign keys stay off while migrating, because rebuilding a table with them on cascades deletes to the ledger.
-  database.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = OFF');
+  database.execSync('PRAGMA foreign_keys = OFF');
   MIGRATIONS.slice(appliedCount).forEach((migration, index) => {
     runTransaction(database, () => {
       database.execSync(migration);
       database.execSync(`PRAGMA user_version = ${appliedCount + index + 1}`);
     });
   });
-  // Without secure_delete, erased names and notes stay readable in the file's free pages.
-  database.execSync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  database.execSync('PRAGMA foreign_keys = ON');
   // Recomputing balances scans an index that outgrows the default 2 MB page cache within ten years.
   database.execSync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
 }

@@ -14,7 +14,7 @@ it('records the number of applied migrations', () => {
   expect(database.getFirstSync('PRAGMA user_version', [])).toEqual({ user_version: MIGRATIONS.length });
 });
 
-it('keeps the rows and enables foreign keys on a later launch', () => {
+it('keeps the rows on a later launch', () => {
   const database = createFakeDatabase();
   const { tables } = readBackupV1();
   prepareDatabase(database);
@@ -24,7 +24,24 @@ it('keeps the rows and enables foreign keys on a later launch', () => {
   prepareDatabase(database);
 
   expect(selectFamilyTables(database)).toEqual(tables);
+});
+
+it('enables foreign keys on a later launch', () => {
+  const database = createFakeDatabase();
+  prepareDatabase(database);
+  database.resetConnection();
+
+  prepareDatabase(database);
+
   expect(database.getFirstSync('PRAGMA foreign_keys', [])).toEqual({ foreign_keys: 1 });
+});
+
+it('uses a journal that is deleted on commit, so that it retains no erased rows', () => {
+  const database = createFakeDatabase();
+
+  prepareDatabase(database);
+
+  expect(database.getFirstSync('PRAGMA journal_mode', [])).toEqual({ journal_mode: 'delete' });
 });
 
 it('rolls back a migration whose commit fails', () => {
