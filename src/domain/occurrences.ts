@@ -61,3 +61,9 @@ export function listOccurrences(sources: OccurrenceSources, range: DateRange): O
 export function countRemainingClaims({ chore, claims }: Occurrence): number {
   return Math.max(chore.maxClaims - claims.length, 0);
 }
+
+/** Prefers the claim dated `date`. A one-time chore also holds claims from other dates if it moved or used to repeat. */
+export function findChildClaim({ claims, date }: Occurrence, childId: string): OccurrenceClaim | undefined {
+  const childClaims = claims.filter((claim) => claim.childId === childId);
+  return childClaims.find((claim) => claim.occurrenceDate === date) ?? childClaims[0];
+}

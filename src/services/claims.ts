@@ -1,6 +1,7 @@
 import { claimsTable, selectApprovedClaims, selectClaim, selectOpenClaims } from '@/db/claims';
 import { runTransaction, updateRowById } from '@/db/sql';
 import { type Actor, assertClaimTransition, type ClaimDetails } from '@/domain/claims';
+import { findChildClaim } from '@/domain/occurrences';
 import { invoiceNoteSchema, reasonSchema } from '@/domain/schemas/notes';
 import { parseInput } from '@/domain/schemas/parseInput';
 import type { OccurrenceKey } from '@/domain/types';
@@ -66,9 +67,7 @@ export function cancelClaim(context: ServiceContext, claimId: string, actor: Act
 export function markOccurrenceDone(context: ServiceContext, childId: string, occurrenceKey: OccurrenceKey): void {
   runLedgerTransaction(context, () => {
     const occurrence = getOccurrence(context, occurrenceKey);
-    // A one-time chore also holds claims from other dates if it was moved or used to repeat.
-    const childClaims = occurrence.claims.filter((claim) => claim.childId === childId);
-    const existingClaim = childClaims.find((claim) => claim.occurrenceDate === occurrence.date) ?? childClaims[0];
+    const existingClaim = findChildClaim(occurrence, childId);
     const claim = getClaim(context, existingClaim?.id ?? insertClaim(context, childId, occurrence));
 
     if (claim.state !== 'invoiced') {

@@ -37,7 +37,7 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): React
   }
 
   const claimLines = [...groupByKey(claims, (claim) => claim.state)].map(([state, stateClaims]) => {
-    const childIds = stateClaims.map((claim) => claim.childId);
+    const childIds = [...new Set(stateClaims.map((claim) => claim.childId))];
     return joinDetails(formatChildNames(childIds, 'and'), t(`chores.claimStates.${state}`));
   });
   const scheduledStatus = isUnassigned(chore) ? 'unassigned' : 'active';

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { isUnassigned } from '@/domain/assignment';
 import { findClaimRefusal, getClaimWindow } from '@/domain/claims';
-import type { Occurrence } from '@/domain/occurrences';
+import { findChildClaim, type Occurrence } from '@/domain/occurrences';
 import type { DateRange } from '@/domain/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
@@ -48,11 +48,11 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
   const children = useServiceQuery(listChildren);
   const [action, setAction] = useState<ClaimAction | null>(null);
   const [paymentCount, setPaymentCount] = useState(0);
-  const { chore, date, claims } = occurrence;
+  const { chore, date } = occurrence;
   const noticeKey = findNoticeKey(occurrence, claimWindow);
 
   const participants = children
-    .map((child) => ({ child, claim: claims.find(({ childId }) => childId === child.id) }))
+    .map((child) => ({ child, claim: findChildClaim(occurrence, child.id) }))
     .filter(({ child, claim }) => claim !== undefined || findClaimRefusal(occurrence, child.id, claimWindow) === null);
 
   return (

@@ -14,7 +14,7 @@ import {
   selectOption,
   waitUntilIdle,
 } from '@test/appDriver';
-import { addChild, addChore, addClaim, addInvoice, createTestFamily } from '@test/builders';
+import { addChild, addChore, addClaim, addInvoice, createTestFamily, openAppOn } from '@test/builders';
 import type { TestPlatform } from '@test/fakes/platform';
 
 async function openCalendar(platform: TestPlatform) {
@@ -72,6 +72,18 @@ describe('day list', () => {
     await openCalendar(platform);
 
     expect(screen.getByText(/^(Mia and Leo|Leo and Mia) · Claimed\sAny child · 1 spot left$/)).toBeOnTheScreen();
+  });
+
+  it('names a child once after a chore with two of their claims stops repeating', async () => {
+    const { platform, context } = await createTestFamily();
+    const childId = addChild(context);
+    const { choreId } = addClaim(context, childId, { recurrence: 'daily' });
+    claimChore(context, childId, { choreId, occurrenceDate: '2027-01-05' });
+    updateChore(context, choreId, { recurrence: 'none' });
+
+    await openCalendar(platform);
+
+    expect(screen.getByText('Mia · Claimed')).toBeOnTheScreen();
   });
 
   it('abbreviates more than three names', async () => {
@@ -153,6 +165,26 @@ describe('occurrence sheet', () => {
 
     expect(getClaim(context, claimId).state).toBe('cancelled');
   });
+
+  it.each(['2027-01-04', '2027-01-05'])(
+    'cancels the claim dated %s after a daily chore stops repeating',
+    async (date) => {
+      const { platform, context, clock } = await createTestFamily();
+      const childId = addChild(context);
+      const { choreId, claimId } = addClaim(context, childId, { recurrence: 'daily' });
+      const claimIds = [claimId, claimChore(context, childId, { choreId, occurrenceDate: '2027-01-05' })];
+      updateChore(context, choreId, { recurrence: 'none', startDate: date });
+      openAppOn({ context, clock }, date);
+      await openCalendar(platform);
+      await pressButton('Walk the dog');
+
+      await pressButton('Cancel claim for Mia');
+      await pressButton('Cancel claim');
+
+      const claims = claimIds.map((id) => getClaim(context, id));
+      expect(claims.filter(({ state }) => state === 'cancelled')).toMatchObject([{ occurrenceDate: date }]);
+    },
+  );
 
   it('pays a child who has no claim when the chore is marked done', async () => {
     const { platform, context } = await createTestFamily();
