@@ -2,6 +2,7 @@ import { selectChores } from '@/db/chores';
 import { selectApprovedClaims } from '@/db/claims';
 import { deleteGoalRow, goalsTable, selectOpenGoals } from '@/db/goals';
 import { insertRows, runTransaction, selectRowById, updateRowById } from '@/db/sql';
+import { isChoreExpired } from '@/domain/choreExpiry';
 import { DomainError, InsufficientBalanceError } from '@/domain/errors';
 import {
   assertGoalTransition,
@@ -17,19 +18,21 @@ import type { Goal } from '@/domain/types';
 
 import { getAccrualInput, runLedgerTransaction } from './accrual';
 import { getChild } from './children';
-import { getTimestamp, type ServiceContext } from './context';
+import { getTimestamp, getToday, type ServiceContext } from './context';
 import { postTransactions } from './posting';
 
 const REWARD_SAMPLE_SIZE = 20;
 
 /** Returns the child's latest payments or, before the first one, the rewards of the chores open to the child. */
-function listSampleRewardsCents({ database }: ServiceContext, childId: string): number[] {
-  const paidClaims = selectApprovedClaims(database, childId, REWARD_SAMPLE_SIZE);
+function listSampleRewardsCents(context: ServiceContext, childId: string): number[] {
+  const paidClaims = selectApprovedClaims(context.database, childId, REWARD_SAMPLE_SIZE);
   if (paidClaims.length > 0) {
     return paidClaims.map((claim) => claim.amountCents);
   }
-  return selectChores(database)
-    .filter((chore) => !chore.archived && (chore.assignmentMode === 'all' || chore.assignees.includes(childId)))
+  const today = getToday(context);
+  return selectChores(context.database)
+    .filter((chore) => !chore.archived && !isChoreExpired(chore, today))
+    .filter((chore) => chore.assignmentMode === 'all' || chore.assignees.includes(childId))
     .map((chore) => chore.rewardCents);
 }
 

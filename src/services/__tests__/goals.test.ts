@@ -121,14 +121,21 @@ describe('listGoalProgress', () => {
     ]);
   });
 
-  it('counts the rest in open chores before the first payment', () => {
+  it("divides the remaining amount by an open chore's reward before the first payment", () => {
     createGoal(context, childId, KITE);
     addChore(context, { rewardCents: 400 });
 
     expect(listGoalProgress(context, childId)).toMatchObject([{ remainingChoreCount: 4 }]);
   });
 
-  it('counts the rest in the median payment', () => {
+  it('ignores the reward of an expired chore', () => {
+    createGoal(context, childId, KITE);
+    addChore(context, { startDate: '2026-12-01' });
+
+    expect(listGoalProgress(context, childId)).toMatchObject([{ remainingChoreCount: null }]);
+  });
+
+  it('divides the remaining amount by the median payment', () => {
     createGoal(context, childId, KITE);
     for (const rewardCents of [50, 900, 100]) {
       approveInvoice(context, addInvoice(context, childId, { rewardCents }).claimId);
