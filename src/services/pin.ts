@@ -22,7 +22,7 @@ export interface PinVerification extends PinStatus {
 
 const latestOperations = new WeakMap<ServiceContext, Promise<unknown>>();
 
-/** Runs `operation` after the previous one settles, so that overlapping updates of the secret lose no attempt. */
+/** Runs `operation` after the previous one settles, so that no update of the secret overwrites a later one. */
 function runSerially<Result>(context: ServiceContext, operation: () => Promise<Result>): Promise<Result> {
   const previousOperation = latestOperations.get(context) ?? Promise.resolve();
   const result = previousOperation.then(operation, operation);
@@ -68,7 +68,8 @@ export async function setPin(context: ServiceContext, pin: string): Promise<void
   parseInput(pinSchema, pin);
   const salt = await context.crypto.createSalt();
   const pinHash = await context.crypto.hashSha256(salt + pin);
-  await writeSecret(context, { pinHash, salt, pinLength: pin.length, failedAttempts: 0, lockedUntil: null });
+  const secret: ParentSecret = { pinHash, salt, pinLength: pin.length, failedAttempts: 0, lockedUntil: null };
+  await runSerially(context, () => writeSecret(context, secret));
 }
 
 /** Counts one attempt. During a lockout, no PIN is accepted or counted. */
@@ -91,6 +92,8 @@ export function verifyPin(context: ServiceContext, pin: string): Promise<PinVeri
   });
 }
 
-export function deletePin({ secureStore }: ServiceContext): Promise<void> {
-  return runWithErrorCode('secure_store_unavailable', () => secureStore.deleteItem(SECRET_KEY));
+export function deletePin(context: ServiceContext): Promise<void> {
+  return runSerially(context, () =>
+    runWithErrorCode('secure_store_unavailable', () => context.secureStore.deleteItem(SECRET_KEY)),
+  );
 }

@@ -3,7 +3,7 @@ import type { TestPlatform } from '@test/fakes/platform';
 import { matchErrorCode } from '@test/matchers';
 
 import { createServiceContext, type ServiceContext } from '../context';
-import { getPinStatus, setPin, verifyPin } from '../pin';
+import { deletePin, getPinStatus, setPin, verifyPin } from '../pin';
 
 let context: ServiceContext;
 let platform: TestPlatform;
@@ -26,6 +26,12 @@ describe('setPin', () => {
     expect(await verifyPin(context, '012345')).toMatchObject({ isAccepted: true, pinLength: 6 });
   });
 
+  it('is not overwritten by a verification that is still running', async () => {
+    await Promise.all([verifyPin(context, TEST_PIN), setPin(context, '012345')]);
+
+    expect(await verifyPin(context, '012345')).toMatchObject({ isAccepted: true });
+  });
+
   it('does not store the PIN as text', async () => {
     await setPin(context, '904817');
 
@@ -34,6 +40,14 @@ describe('setPin', () => {
 
   it.each(['123', '1234567', '12a4'])('refuses %j', async (pin) => {
     await expect(setPin(context, pin)).rejects.toThrow(matchErrorCode('invalid_input'));
+  });
+});
+
+describe('deletePin', () => {
+  it('is not undone by a verification that is still running', async () => {
+    await Promise.all([verifyPin(context, TEST_PIN), deletePin(context)]);
+
+    expect(await getPinStatus(context)).toBeNull();
   });
 });
 
