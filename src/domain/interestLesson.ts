@@ -1,9 +1,6 @@
 import { MONTHS_PER_YEAR } from './dates';
 import { MAX_BALANCE_CENTS } from './money';
-import { projectBalanceCents } from './projection';
-import type { Child } from './types';
-
-type Savings = Pick<Child, 'balanceCents' | 'annualRateBasisPoints'>;
+import { projectBalanceCents, type Savings } from './projection';
 
 export const LESSON_YEARS = { first: 1, middle: 5, last: 10 };
 

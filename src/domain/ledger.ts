@@ -41,6 +41,11 @@ export function canVoidEntry({ type, goalId, voidedOn }: LedgerEntry): boolean {
   return (type === 'deposit' || type === 'withdrawal') && goalId === null && voidedOn === null;
 }
 
+/** Returns the change to the balance: `amountCents` for a deposit, and its negation for a withdrawal. */
+export function getBalanceChangeCents(type: 'deposit' | 'withdrawal', amountCents: number): number {
+  return type === 'deposit' ? amountCents : -amountCents;
+}
+
 /** Returns the error that adding the signed `changeCents` to `balanceCents` would cause, or `null`. */
 export function findBalanceError(balanceCents: number, changeCents: number): DomainError | null {
   const newBalanceCents = balanceCents + changeCents;

@@ -67,3 +67,13 @@ export function findChildClaim({ claims, date }: Occurrence, childId: string): O
   const childClaims = claims.filter((claim) => claim.childId === childId);
   return childClaims.find((claim) => claim.occurrenceDate === date) ?? childClaims[0];
 }
+
+/** Returns the chore's reward or, once `maxClaims` is reached, any invoiced amount, which reward edits do not change. */
+export function getOccurrenceRewardCents(occurrence: Occurrence): number {
+  const { chore, claims } = occurrence;
+  if (countRemainingClaims(occurrence) > 0) {
+    return chore.rewardCents;
+  }
+  const invoicedClaim = claims.find(({ state }) => state === 'invoiced' || state === 'approved');
+  return invoicedClaim?.invoicedAmountCents ?? chore.rewardCents;
+}

@@ -1,16 +1,16 @@
 import { listAllowanceOffsets } from './allowance';
 import { DAYS_PER_YEAR, MONTHS_PER_YEAR } from './dates';
 import { BASIS_POINTS_PER_UNIT, MAX_BALANCE_CENTS } from './money';
-import type { AllowanceSchedule, LocalDate } from './types';
+import type { AllowanceSchedule, Child, LocalDate } from './types';
 
 const SAMPLE_COUNT = 30;
 
 /** The slider's stops in months: 1 to 11 months, then 1 to 10 years. */
 export const HORIZON_MONTH_STOPS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 24, 36, 48, 60, 72, 84, 96, 108, 120];
 
-interface ProjectionInput {
-  balanceCents: number;
-  annualRateBasisPoints: number;
+export type Savings = Pick<Child, 'balanceCents' | 'annualRateBasisPoints'>;
+
+interface ProjectionInput extends Savings {
   horizonMonths: number;
   /** When present, each payment due after `today` through the last day is added. */
   allowance?: AllowanceSchedule & { today: LocalDate };
@@ -82,4 +82,19 @@ export function countDoublingDays(annualRateBasisPoints: number): number | null 
     return null;
   }
   return Math.ceil(Math.LN2 / Math.log(getDailyGrowthFactor(annualRateBasisPoints)));
+}
+
+export function canDoubleBalance(balanceCents: number): boolean {
+  return balanceCents > 0 && 2 * balanceCents <= MAX_BALANCE_CENTS;
+}
+
+/** Returns `null` while the balance earns interest. */
+export function findNoInterestReason(savings: Savings): 'maximumBalance' | 'zeroRate' | 'zeroBalance' | null {
+  if (savings.balanceCents === MAX_BALANCE_CENTS) {
+    return 'maximumBalance';
+  }
+  if (savings.annualRateBasisPoints === 0) {
+    return 'zeroRate';
+  }
+  return savings.balanceCents === 0 ? 'zeroBalance' : null;
 }

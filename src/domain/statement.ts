@@ -20,7 +20,7 @@ export interface Statement {
   moneyOutCents: number;
   closingBalanceCents: number;
   paidChoreCount: number;
-  /** The share of the money in that was kept, from 0 to 1, or `null` when none came in. */
+  /** The share of the money in that was kept, from 0 to 1. `null` when none came in or the month has a void. */
   savedShare: number | null;
 }
 
@@ -30,6 +30,8 @@ export function buildStatement(openingBalanceCents: number, totals: TypeTotal[])
   const moneyInCents = sumValues(moneyIn, (total) => total.amountCents);
   const moneyOutCents = sumValues(moneyOut, (total) => total.amountCents);
   const netCents = moneyInCents + moneyOutCents;
+  // The saved share would count a parent's correction as the child's spending or saving.
+  const hasVoids = totals.some((total) => total.type === 'void');
 
   return {
     openingBalanceCents,
@@ -39,6 +41,6 @@ export function buildStatement(openingBalanceCents: number, totals: TypeTotal[])
     moneyOutCents,
     closingBalanceCents: openingBalanceCents + netCents,
     paidChoreCount: moneyIn.find((total) => total.type === 'chore_payment')?.transactionCount ?? 0,
-    savedShare: moneyInCents === 0 ? null : Math.max(netCents, 0) / moneyInCents,
+    savedShare: moneyInCents === 0 || hasVoids ? null : Math.max(netCents, 0) / moneyInCents,
   };
 }

@@ -1,6 +1,7 @@
 import { insertChores, selectChore, selectChores, selectUnassignedChores, updateChoreRow } from '@/db/chores';
 import { deleteSkippedOccurrence, insertSkippedOccurrence } from '@/db/skippedOccurrences';
 import { runTransaction } from '@/db/sql';
+import { isChoreExpired } from '@/domain/choreExpiry';
 import { DomainError } from '@/domain/errors';
 import { listOccurrenceDates } from '@/domain/recurrence';
 import { type ChoreInput, choreInputSchema } from '@/domain/schemas/chore';
@@ -8,16 +9,17 @@ import { parseInput } from '@/domain/schemas/parseInput';
 import type { Chore, OccurrenceKey } from '@/domain/types';
 
 import { listChildren } from './children';
-import { getTimestamp, type ServiceContext } from './context';
+import { getTimestamp, getToday, type ServiceContext } from './context';
 
 /** Returns every chore, including archived ones, oldest first. */
 export function listChores(context: ServiceContext): Chore[] {
   return selectChores(context.database);
 }
 
-/** Returns the active chores that nobody can claim. */
+/** Returns the chores that have no assignee and are neither archived nor expired. */
 export function listUnassignedChores(context: ServiceContext): Chore[] {
-  return selectUnassignedChores(context.database);
+  const today = getToday(context);
+  return selectUnassignedChores(context.database).filter((chore) => !isChoreExpired(chore, today));
 }
 
 export function getChore(context: ServiceContext, choreId: string): Chore {

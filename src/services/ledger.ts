@@ -8,7 +8,13 @@ import {
 import { sumInterestInRange } from '@/db/transactionTotals';
 import { getMonthRange, toYearMonth } from '@/domain/dates';
 import { DomainError } from '@/domain/errors';
-import { buildLedgerItems, canVoidEntry, type LedgerEntry, type LedgerItem } from '@/domain/ledger';
+import {
+  buildLedgerItems,
+  canVoidEntry,
+  getBalanceChangeCents,
+  type LedgerEntry,
+  type LedgerItem,
+} from '@/domain/ledger';
 import { parseInput } from '@/domain/schemas/parseInput';
 import { type ManualTransaction, manualTransactionSchema } from '@/domain/schemas/transaction';
 import type { Transaction, YearMonth } from '@/domain/types';
@@ -53,7 +59,7 @@ export function listInterestDays(context: ServiceContext, childId: string, month
 export function recordManualTransaction(context: ServiceContext, childId: string, input: ManualTransaction): void {
   const { type, amountCents, note } = parseInput(manualTransactionSchema, input);
   runLedgerTransaction(context, () => {
-    postTransactions(context, childId, [{ type, amountCents: type === 'deposit' ? amountCents : -amountCents, note }]);
+    postTransactions(context, childId, [{ type, amountCents: getBalanceChangeCents(type, amountCents), note }]);
   });
 }
 

@@ -3,17 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { isChoreExpired } from '@/domain/choreExpiry';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
-import { useToday } from '@/hooks/useToday';
 import { listUnassignedChores } from '@/services/chores';
 
-/** Links to one chore at a time, until every chore that has not expired has an assignee. */
+/** Links to one chore at a time, until each has an assignee. */
 export function UnassignedChoresNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
-  const chores = useServiceQuery(listUnassignedChores).filter((chore) => !isChoreExpired(chore, today));
+  const chores = useServiceQuery(listUnassignedChores);
   const [firstChore] = chores;
 
   if (!firstChore) {

@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 export function StatementFooter({ statement }: { statement: Statement }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatShare } = useFormatters();
-  const { moneyIn, moneyOut, paidChoreCount } = statement;
+  const { moneyIn, moneyOut, paidChoreCount, savedShare } = statement;
   const voidMessages = [...moneyIn, ...moneyOut]
     .filter(({ type }) => type === 'void')
     .map(({ amountCents }) =>
@@ -18,13 +18,10 @@ export function StatementFooter({ statement }: { statement: Statement }): ReactE
         amount: formatMoney(Math.abs(amountCents)),
       }),
     );
-  const hasVoids = voidMessages.length > 0;
-  // The share would count a parent's correction as the child's spending or saving.
-  const savedShare = hasVoids ? null : statement.savedShare;
 
   return (
     <>
-      {hasVoids && <Notice icon="arrow-undo" message={voidMessages.join(' ')} />}
+      {voidMessages.length > 0 && <Notice icon="arrow-undo" message={voidMessages.join(' ')} />}
       <View className="flex-row gap-2.5">
         {paidChoreCount > 0 && (
           <StatCard value={String(paidChoreCount)} label={t('statement.choresPaid', { count: paidChoreCount })} />

@@ -32,13 +32,29 @@ describe('getStatement', () => {
     });
   });
 
-  it('reports the paid chores and the share saved', async () => {
+  it('counts the paid chores', async () => {
+    const { context } = await createTestFamily();
+    const childId = addChild(context, { startingBalanceCents: 1000 });
+    approveInvoice(context, addInvoice(context, childId).claimId);
+
+    expect(getStatement(context, childId, '2027-01').paidChoreCount).toBe(1);
+  });
+
+  it('reports the saved share of the money in', async () => {
     const { context } = await createTestFamily();
     const childId = addChild(context);
     approveInvoice(context, addInvoice(context, childId, { rewardCents: 400 }).claimId);
     addTransaction(context, childId, -100);
 
-    expect(getStatement(context, childId, '2027-01')).toMatchObject({ paidChoreCount: 1, savedShare: 0.75 });
+    expect(getStatement(context, childId, '2027-01').savedShare).toBe(0.75);
+  });
+
+  it('reports no saved share in a month with a void', async () => {
+    const { context } = await createTestFamily();
+    const childId = addChild(context, { startingBalanceCents: 1000 });
+    voidTransaction(context, addTransaction(context, childId, 400));
+
+    expect(getStatement(context, childId, '2027-01').savedShare).toBeNull();
   });
 });
 

@@ -9,26 +9,13 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
-import { MAX_BALANCE_CENTS } from '@/domain/money';
-import { countDoublingDays } from '@/domain/projection';
-import type { Child } from '@/domain/types';
+import { canDoubleBalance, countDoublingDays, findNoInterestReason } from '@/domain/projection';
 import { useAllowanceLabel } from '@/hooks/useAllowanceLabel';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { SavingsOverview } from '@/services/savings';
 
 import { CompactSavingsCard } from '../CompactSavingsCard';
 import { ProjectionCard } from './ProjectionCard';
-
-/** Returns `null` while the balance earns interest. */
-function getNoInterestReason(child: Child): 'maximumBalance' | 'zeroRate' | 'zeroBalance' | null {
-  if (child.balanceCents === MAX_BALANCE_CENTS) {
-    return 'maximumBalance';
-  }
-  if (child.annualRateBasisPoints === 0) {
-    return 'zeroRate';
-  }
-  return child.balanceCents === 0 ? 'zeroBalance' : null;
-}
 
 export function GrowTab({ overview }: { overview: SavingsOverview }): ReactElement {
   const { t } = useTranslation();
@@ -37,10 +24,9 @@ export function GrowTab({ overview }: { overview: SavingsOverview }): ReactEleme
   const { child } = overview;
   const allowanceLabel = useAllowanceLabel(child);
   const [includesAllowance, setIncludesAllowance] = useState(false);
-  const noInterestReason = getNoInterestReason(child);
+  const noInterestReason = findNoInterestReason(child);
   const canIncludeAllowance = allowanceLabel !== null && noInterestReason !== 'maximumBalance';
-  const canDouble = child.balanceCents > 0 && 2 * child.balanceCents <= MAX_BALANCE_CENTS;
-  const doublingDays = canDouble ? countDoublingDays(child.annualRateBasisPoints) : null;
+  const doublingDays = canDoubleBalance(child.balanceCents) ? countDoublingDays(child.annualRateBasisPoints) : null;
 
   return (
     <ScrollView contentContainerClassName="gap-3 px-gutter pb-4">

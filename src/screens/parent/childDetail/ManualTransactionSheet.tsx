@@ -15,7 +15,7 @@ import { Keypad, type KeypadKey } from '@/components/ui/Keypad';
 import { Pill } from '@/components/ui/Pill';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useIsShortWindow } from '@/components/ui/useIsShortWindow';
-import { findBalanceError } from '@/domain/ledger';
+import { findBalanceError, getBalanceChangeCents } from '@/domain/ledger';
 import { parseAmountCents } from '@/domain/money';
 import { manualTransactionFormSchema, MAX_TRANSACTION_NOTE_LENGTH } from '@/domain/schemas/transaction';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -44,7 +44,7 @@ export function ManualTransactionSheet({ route }: ScreenProps<'ManualTransaction
   const { field: amountField } = useController({ control: form.control, name: 'amountCents' });
   const amountText = formatters.formatPartialMoney(amountField.value);
   const amountCents = parseAmountCents(amountField.value) ?? 0;
-  const balanceError = findBalanceError(child.balanceCents, type === 'deposit' ? amountCents : -amountCents);
+  const balanceError = findBalanceError(child.balanceCents, getBalanceChangeCents(type, amountCents));
   useAnnouncement(amountField.value && !balanceError ? amountText : undefined);
 
   function handleKeyPress(key: KeypadKey): void {

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/features/forms/FormScreen';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { ChoreSuggestion } from '@/domain/choreSuggestions';
 import { getWeekday } from '@/domain/dates';
+import { normalizeRotation } from '@/domain/rotation';
 import { choreFormSchema, type ChoreFormValues } from '@/domain/schemas/chore';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
@@ -14,7 +15,6 @@ import { createChore } from '@/services/chores';
 
 import { DEFAULT_CHORE_EMOJI } from './choreEmojis';
 import { ChoreFields } from './ChoreFields';
-import { normalizeRotation } from './rotation';
 import { SuggestionChips } from './SuggestionChips';
 
 const TEXT_FIELD_NAMES = ['title', 'description', 'rewardCents'] as const;

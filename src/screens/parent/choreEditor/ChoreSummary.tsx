@@ -7,12 +7,12 @@ import { isUnassigned } from '@/domain/assignment';
 import { isChoreExpired } from '@/domain/choreExpiry';
 import { parseAmountCents } from '@/domain/money';
 import { requiresWeekdays } from '@/domain/recurrence';
+import { normalizeRotation } from '@/domain/rotation';
 import type { ChoreFormValues } from '@/domain/schemas/chore';
 import { useChoreLabels } from '@/hooks/useChoreLabels';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useToday';
 
-import { normalizeRotation } from './rotation';
 import type { ChoreFormControl } from './types';
 
 /** States the schedule, the assignment and the reward in one sentence. */

@@ -7,6 +7,7 @@ import { FormScreen } from '@/components/features/forms/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { getWeekday } from '@/domain/dates';
+import { normalizeRotation } from '@/domain/rotation';
 import { choreFormSchema } from '@/domain/schemas/chore';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
@@ -17,7 +18,6 @@ import { getChore, setChoreArchived, updateChore } from '@/services/chores';
 
 import { ArchivedNotice } from './ArchivedNotice';
 import { ChoreFields } from './ChoreFields';
-import { normalizeRotation } from './rotation';
 
 export function EditChoreScreen({ navigation, route }: ScreenProps<'EditChore'>): ReactElement {
   const { t } = useTranslation();

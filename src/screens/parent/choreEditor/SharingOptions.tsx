@@ -6,12 +6,12 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
 import { Toggle } from '@/components/ui/Toggle';
+import { isRotationActive, MIN_ROTATION_SIZE } from '@/domain/rotation';
 import { MAX_CLAIMS_PER_OCCURRENCE } from '@/domain/schemas/chore';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { formatList } from '@/i18n/formatList';
 import { listChildren } from '@/services/children';
 
-import { isRotationActive, MIN_ROTATION_SIZE } from './rotation';
 import type { ChoreFormControl } from './types';
 
 /** How several children share one chore: by taking turns, or by a number of claims for each occurrence. */

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { isUnassigned } from '@/domain/assignment';
 import { groupByKey } from '@/domain/collections';
-import { countRemainingClaims, type Occurrence } from '@/domain/occurrences';
+import { countRemainingClaims, getOccurrenceRewardCents, type Occurrence } from '@/domain/occurrences';
 import { useChoreLabels } from '@/hooks/useChoreLabels';
 import { joinDetails } from '@/i18n/formatList';
 
 import { ChoreRow } from './ChoreRow';
-import { getDisplayedRewardCents } from './getDisplayedRewardCents';
 
 export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ export function OccurrenceRow({ occurrence }: { occurrence: Occurrence }): React
 
   return (
     <ChoreRow
-      chore={{ ...chore, rewardCents: getDisplayedRewardCents(occurrence) }}
+      chore={{ ...chore, rewardCents: getOccurrenceRewardCents(occurrence) }}
       subtitle={[...claimLines, describeAvailability()].filter(Boolean).join('\n')}
       status={status === 'scheduled' ? scheduledStatus : 'inactive'}
       onPress={() => navigation.navigate('Occurrence', { choreId: chore.id, occurrenceDate: date })}

@@ -10,7 +10,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { isUnassigned } from '@/domain/assignment';
 import { findClaimRefusal, getClaimWindow } from '@/domain/claims';
-import { findChildClaim, type Occurrence } from '@/domain/occurrences';
+import { findChildClaim, getOccurrenceRewardCents, type Occurrence } from '@/domain/occurrences';
 import type { DateRange } from '@/domain/types';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
@@ -21,7 +21,6 @@ import { listChildren } from '@/services/children';
 import { getOccurrence } from '@/services/occurrences';
 
 import { type ClaimAction, ClaimActionDialog } from './ClaimActionDialog';
-import { getDisplayedRewardCents } from './getDisplayedRewardCents';
 import { OccurrenceActions } from './OccurrenceActions';
 import { ParticipantRow } from './ParticipantRow';
 
@@ -61,7 +60,7 @@ export function OccurrenceSheet({ route }: ScreenProps<'Occurrence'>): ReactElem
         <SheetHeader
           leading={<EmojiTile emoji={chore.emoji} tint="primary" />}
           title={chore.title}
-          subtitle={joinDetails(formatRelativeDate(date), formatMoney(getDisplayedRewardCents(occurrence)))}
+          subtitle={joinDetails(formatRelativeDate(date), formatMoney(getOccurrenceRewardCents(occurrence)))}
         />
       }
       footer={<OccurrenceActions occurrence={occurrence} />}

@@ -1,4 +1,4 @@
-import type { Chore } from '@/domain/types';
+import type { Chore } from './types';
 
 export const MIN_ROTATION_SIZE = 2;
 
