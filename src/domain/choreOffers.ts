@@ -31,10 +31,14 @@ export function buildChoreOffers(occurrences: Occurrence[], today: LocalDate): C
     const period = getOfferPeriod(occurrence.date, today);
     const key = `${period}/${occurrence.chore.id}`;
     const offer = offersByKey.get(key);
-    if (offer && period === 'upcoming') {
+    if (!offer) {
+      offersByKey.set(key, { period, occurrence, dates: [occurrence.date] });
+    } else if (period === 'upcoming') {
       offer.dates.push(occurrence.date);
     } else {
-      offersByKey.set(key, { period, occurrence, dates: [occurrence.date, ...(offer?.dates ?? [])] });
+      // Each later overdue date is nearer to today.
+      offer.occurrence = occurrence;
+      offer.dates.unshift(occurrence.date);
     }
   }
   return [...offersByKey.values()].sort((first, second) => compareDates(first.dates[0], second.dates[0]));

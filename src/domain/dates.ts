@@ -39,7 +39,10 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function compareDates(first: LocalDate, second: LocalDate): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }
 
 export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {

@@ -26,7 +26,8 @@ export function buildDayMarkers(occurrences: Occurrence[]): DayMarkers {
     if (occurrence.status === 'skipped' && occurrence.claims.length === 0) {
       continue;
     }
-    const marker = (markers[occurrence.date] ??= { choreCount: 0, childIds: [], hasSharedChore: false });
+    const marker = markers[occurrence.date] ?? { choreCount: 0, childIds: [], hasSharedChore: false };
+    markers[occurrence.date] = marker;
     const childIds = listInvolvedChildIds(occurrence);
     marker.choreCount += 1;
     marker.hasSharedChore ||= childIds.length === 0;

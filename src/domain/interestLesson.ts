@@ -4,7 +4,7 @@ import { projectBalanceCents, type Savings } from './projection';
 
 export const LESSON_YEARS = { first: 1, middle: 5, last: 10 };
 
-const EXAMPLE: Savings = { balanceCents: 10_000, annualRateBasisPoints: 1000 };
+const EXAMPLE_SAVINGS: Savings = { balanceCents: 10_000, annualRateBasisPoints: 1000 };
 const SPENDING_OPTIONS_CENTS = [100, 200, 500, 1000, 2000];
 const SPENDING_OPTION_COUNT = 3;
 
@@ -14,13 +14,13 @@ export interface InterestLesson extends Savings {
   isExample: boolean;
 }
 
-export function projectYears(savings: Savings, yearCount: number): number {
-  return projectBalanceCents({ ...savings, horizonMonths: yearCount * MONTHS_PER_YEAR });
+export function projectYearEndBalanceCents(savings: Savings, year: number): number {
+  return projectBalanceCents({ ...savings, horizonMonths: year * MONTHS_PER_YEAR });
 }
 
 /** Returns the interest earned during one year, where `year` 1 starts today. */
 export function projectYearInterestCents(savings: Savings, year: number): number {
-  return projectYears(savings, year) - projectYears(savings, year - 1);
+  return projectYearEndBalanceCents(savings, year) - projectYearEndBalanceCents(savings, year - 1);
 }
 
 /** The explainer states that the yearly interest rises and that the balance doubles. */
@@ -28,7 +28,10 @@ function canIllustrateLesson(savings: Savings): boolean {
   const firstCents = projectYearInterestCents(savings, LESSON_YEARS.first);
   const middleCents = projectYearInterestCents(savings, LESSON_YEARS.middle);
   const lastCents = projectYearInterestCents(savings, LESSON_YEARS.last);
-  const largestBalanceCents = Math.max(projectYears(savings, LESSON_YEARS.last), 2 * savings.balanceCents);
+  const largestBalanceCents = Math.max(
+    projectYearEndBalanceCents(savings, LESSON_YEARS.last),
+    2 * savings.balanceCents,
+  );
   return (
     firstCents > 0 && middleCents > firstCents && lastCents > middleCents && largestBalanceCents < MAX_BALANCE_CENTS
   );
@@ -36,7 +39,7 @@ function canIllustrateLesson(savings: Savings): boolean {
 
 /** Keeps the child's own balance and rate wherever they can illustrate the lesson. */
 export function createInterestLesson({ balanceCents, annualRateBasisPoints }: Savings): InterestLesson {
-  const exampleLesson = { ...EXAMPLE, isExample: true };
+  const exampleLesson = { ...EXAMPLE_SAVINGS, isExample: true };
   const candidates = [
     { balanceCents, annualRateBasisPoints, isExample: false },
     { ...exampleLesson, annualRateBasisPoints },

@@ -3,6 +3,7 @@ import type { DeviceLocale } from '@/platform/types';
 
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '−';
+const MIN_ABBREVIATED_CENTS = 1_000_000;
 
 export interface NumberFormatters {
   /** `1,234.50` */
@@ -13,6 +14,8 @@ export interface NumberFormatters {
   formatSignedMoney: (amountCents: number) => string;
   /** `$400` or `$1.5K`, for chart axes. */
   formatCompactMoney: (amountCents: number) => string;
+  /** `$9,999.99` or, from 10,000 up, `$12.35K`, for a figure in a narrow space. */
+  formatShortMoney: (amountCents: number) => string;
   /** `1234.50`, as a text field's initial value. */
   formatAmountInput: (amountCents: number) => string;
   /** `36.5`, as a text field's initial value. */
@@ -70,11 +73,17 @@ export function createNumberFormatters(locale: DeviceLocale, currencySymbol: str
     return Number.isInteger(units) ? shortFormat.format(units) : formatAmount(amountCents);
   }
 
+  function formatCompactMoney(amountCents: number): string {
+    return attachCurrencySymbol(formatCompactAmount(amountCents));
+  }
+
   return {
     formatAmount,
     formatMoney,
     formatSignedMoney: (amountCents) => (amountCents > 0 ? '+' : '') + formatMoney(amountCents),
-    formatCompactMoney: (amountCents) => attachCurrencySymbol(formatCompactAmount(amountCents)),
+    formatCompactMoney,
+    formatShortMoney: (amountCents) =>
+      amountCents < MIN_ABBREVIATED_CENTS ? formatMoney(amountCents) : formatCompactMoney(amountCents),
     formatAmountInput: (amountCents) => formatPlainAmount(amountCents).replace('.', decimalSeparator),
     formatRateInput: (basisPoints) => String(basisPoints / 100).replace('.', decimalSeparator),
     formatRate: (basisPoints) => percentFormat.format(basisPoints / BASIS_POINTS_PER_UNIT),

@@ -16,7 +16,7 @@ import { runWithErrorCode } from './runWithErrorCode';
 
 const SECRET_KEY = 'parentSecret';
 
-export interface PinVerification extends PinStatus {
+export interface PinVerificationResult extends PinStatus {
   isAccepted: boolean;
 }
 
@@ -73,7 +73,7 @@ export async function setPin(context: ServiceContext, pin: string): Promise<void
 }
 
 /** Counts one attempt. During a lockout, no PIN is accepted or counted. */
-export function verifyPin(context: ServiceContext, pin: string): Promise<PinVerification> {
+export function verifyPin(context: ServiceContext, pin: string): Promise<PinVerificationResult> {
   return runSerially(context, async () => {
     const now = context.clock.getNow();
     const secret = await loadCurrentSecret(context, now);

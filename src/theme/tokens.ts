@@ -6,6 +6,9 @@ export const spacing = { gutter: 16, 'sheet-gutter': 20, touch: 44, control: 52 
 
 export const CONTENT_MAX_WIDTH = 560;
 
+/** Below this window height, keypads and Welcome use their smaller sizes. */
+export const COMPACT_WINDOW_HEIGHT = 720;
+
 export const typography = {
   display: { fontSize: 48, lineHeight: 58, fontWeight: '800', letterSpacing: -1 },
   largeTitle: { fontSize: 32, lineHeight: 39, fontWeight: '800', letterSpacing: -0.6 },

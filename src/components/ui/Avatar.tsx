@@ -5,7 +5,7 @@ import { applyOpacity } from '@/theme/colors';
 
 import { Emoji } from './Emoji';
 
-const avatarSizes = {
+const AVATAR_SIZES = {
   small: { diameter: 32, ringWidth: 1.5 },
   medium: { diameter: 44, ringWidth: 2 },
   large: { diameter: 88, ringWidth: 3 },
@@ -15,11 +15,11 @@ interface AvatarProps {
   emoji: string;
   /** The ring color as `#RRGGBB`. */
   color: string;
-  size?: keyof typeof avatarSizes;
+  size?: keyof typeof AVATAR_SIZES;
 }
 
 export function Avatar({ emoji, color, size = 'medium' }: AvatarProps): ReactElement {
-  const { diameter, ringWidth } = avatarSizes[size];
+  const { diameter, ringWidth } = AVATAR_SIZES[size];
 
   return (
     <View

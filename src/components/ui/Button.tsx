@@ -26,7 +26,7 @@ const getButtonClasses = cva('flex-row items-center justify-center gap-2 py-2', 
   },
 });
 
-const labelTones = {
+const LABEL_TONES = {
   primary: 'onPrimary',
   success: 'onSuccess',
   secondary: 'neutral',
@@ -37,7 +37,7 @@ const labelTones = {
 
 interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
-  variant?: keyof typeof labelTones;
+  variant?: keyof typeof LABEL_TONES;
   size?: 'full' | 'compact';
   icon?: IconName;
   /** Replaces the icon with a spinner and ignores presses. */
@@ -55,7 +55,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const colors = useThemeColors();
-  const tone = labelTones[variant];
+  const tone = LABEL_TONES[variant];
 
   return (
     <PressableScale

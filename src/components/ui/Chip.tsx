@@ -21,13 +21,13 @@ export function Chip({
   role = 'radio',
   equalWidth = false,
   className,
-  'aria-label': ariaLabel = label,
+
   ...pressableProps
 }: ChipProps): ReactElement {
   return (
     <PressableScale
       role={role}
-      aria-label={ariaLabel}
+      aria-label={label}
       aria-checked={selected}
       className={cx(
         'min-h-touch min-w-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-tile border py-2',

@@ -11,7 +11,6 @@ interface ChipOption<Value> {
   value: Value;
   label: string;
   emoji?: string;
-  'aria-label'?: string;
 }
 
 interface ChipGroupProps<Value> {

@@ -3,28 +3,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { COMPACT_WINDOW_HEIGHT } from '@/theme/tokens';
+
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useIsShortWindow } from './useIsShortWindow';
 
-const keyRows = [
+const KEY_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
   ['decimal', '0', 'backspace'],
 ] as const;
 
-export type KeypadKey = (typeof keyRows)[number][number];
+export type KeypadKey = (typeof KEY_ROWS)[number][number];
 
-const shortWindowKeyRows = [
+const SHORT_WINDOW_KEY_ROWS = [
   ['1', '2', '3', '4', '5', 'backspace'],
   ['6', '7', '8', '9', '0', 'decimal'],
 ] as const;
 
-const COMPACT_WINDOW_HEIGHT = 720;
-
-const keyLayouts = {
+const KEY_LAYOUTS = {
   round: {
     regular: { keyStyle: { width: 76, height: 76 }, rowGap: 14, columnGap: 18 },
     compact: { keyStyle: { width: 56, height: 56 }, rowGap: 8, columnGap: 22 },
@@ -38,7 +38,7 @@ const keyLayouts = {
 } as const;
 
 interface KeypadProps {
-  variant: keyof typeof keyLayouts;
+  variant: keyof typeof KEY_LAYOUTS;
   onKeyPress: (key: KeypadKey) => void;
   /** The character on the `decimal` key. Omit it to hide that key. */
   decimalSeparator?: string;
@@ -49,9 +49,9 @@ export function Keypad({ variant, onKeyPress, decimalSeparator, disabled }: Keyp
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
-  const rows = isShortWindow ? shortWindowKeyRows : keyRows;
+  const rows = isShortWindow ? SHORT_WINDOW_KEY_ROWS : KEY_ROWS;
   const size = windowHeight < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular';
-  const { keyStyle, rowGap, columnGap } = keyLayouts[variant][isShortWindow ? 'short' : size];
+  const { keyStyle, rowGap, columnGap } = KEY_LAYOUTS[variant][isShortWindow ? 'short' : size];
   const keyLabels: Partial<Record<KeypadKey, string>> = {
     decimal: t('common.decimalPoint'),
     backspace: t('common.deleteDigit'),

@@ -11,7 +11,7 @@ import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const defaultIcons: Record<Tint, IconName> = {
+const DEFAULT_ICONS: Record<Tint, IconName> = {
   neutral: 'information-circle',
   info: 'information-circle',
   success: 'checkmark-circle',
@@ -32,7 +32,7 @@ interface NoticeProps {
 export function Notice({
   message,
   tint = 'info',
-  icon = defaultIcons[tint],
+  icon = DEFAULT_ICONS[tint],
   action,
   onDismiss,
   className,

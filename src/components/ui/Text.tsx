@@ -5,13 +5,13 @@ import { maxFontScales, typography, type TextVariant } from '@/theme/tokens';
 import { toneColorNames, type Tone } from '@/theme/tones';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-const fontWeights = { regular: '400', medium: '500', bold: '700' } as const;
-const headingVariants: readonly TextVariant[] = ['largeTitle', 'title', 'heading'];
+const FONT_WEIGHTS = { regular: '400', medium: '500', bold: '700' } as const;
+const HEADING_VARIANTS: readonly TextVariant[] = ['largeTitle', 'title', 'heading'];
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
-  weight?: keyof typeof fontWeights;
+  weight?: keyof typeof FONT_WEIGHTS;
   /** Marks the text as a figure: its digits have equal widths and it gets no heading role. */
   tabular?: boolean;
 }
@@ -27,7 +27,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useThemeColors();
-  const isHeading = headingVariants.includes(variant) && !tabular;
+  const isHeading = HEADING_VARIANTS.includes(variant) && !tabular;
   // Android scales lineHeight past maxFontSizeMultiplier, so capped text uses the font's own line height.
   const isScaleCapped = PixelRatio.getFontScale() > (maxFontSizeMultiplier ?? Infinity);
   const lineHeight = isScaleCapped ? undefined : typography[variant].lineHeight;
@@ -38,7 +38,7 @@ export function Text({
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         { ...typography[variant], lineHeight, color: colors[toneColorNames[tone]] },
-        weight && { fontWeight: fontWeights[weight] },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
         tabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}

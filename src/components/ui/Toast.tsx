@@ -9,19 +9,19 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const toneStyles = {
+const TONE_STYLES = {
   success: { icon: 'checkmark', iconTone: 'onSuccess', badgeClass: 'bg-success' },
   danger: { icon: 'alert', iconTone: 'onDanger', badgeClass: 'bg-danger' },
 } as const;
 
 interface ToastProps {
   message: string;
-  tone: keyof typeof toneStyles;
+  tone: keyof typeof TONE_STYLES;
 }
 
 /** Inverts the theme's colors to stand out over cards. The caller positions the toast and removes it. */
 export function Toast({ message, tone }: ToastProps): ReactElement {
-  const { icon, iconTone, badgeClass } = toneStyles[tone];
+  const { icon, iconTone, badgeClass } = TONE_STYLES[tone];
   useAnnouncement(message);
 
   return (

@@ -50,6 +50,15 @@ describe('formatCompactMoney', () => {
   });
 });
 
+describe('formatShortMoney', () => {
+  it.each([
+    [999_999, '$9,999.99'],
+    [1_000_000, '$10K'],
+  ])('formats %d cents as %s', (amountCents, expected) => {
+    expect(createFormatters().formatShortMoney(amountCents)).toBe(expected);
+  });
+});
+
 describe('formatPartialMoney', () => {
   it.each([
     ['', '$0'],

@@ -22,9 +22,6 @@ const TYPE_COLOR_NAMES: Record<TransactionType, ColorName> = {
   withdrawal: 'danger',
 };
 
-/** From this total, the exact figure would shrink below a readable size inside the ring. */
-const MIN_COMPACT_TOTAL_CENTS = 1_000_000;
-
 interface IncomeCardProps {
   totals: TypeTotal[];
   totalCents: number;
@@ -33,7 +30,7 @@ interface IncomeCardProps {
 export function IncomeCard({ totals, totalCents }: IncomeCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const { formatMoney, formatCompactMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
 
   if (totals.length === 0) {
     return (
@@ -57,7 +54,7 @@ export function IncomeCard({ totals, totalCents }: IncomeCardProps): ReactElemen
       <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
         <RingChart
           segments={segments}
-          centerText={totalCents < MIN_COMPACT_TOTAL_CENTS ? formatMoney(totalCents) : formatCompactMoney(totalCents)}
+          centerText={formatShortMoney(totalCents)}
           summary={t('statement.chartSummary', { amount: formatMoney(totalCents), count: totals.length })}
         />
         <View className="min-w-40 shrink grow gap-2">

@@ -14,9 +14,9 @@ import { Text } from '@/components/ui/Text';
 import { newFamilySchema } from '@/domain/schemas/family';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ScreenProps } from '@/navigation/types';
+import { COMPACT_WINDOW_HEIGHT } from '@/theme/tokens';
 
 const DEFAULT_CURRENCY_SYMBOL = '$';
-const COMPACT_WINDOW_HEIGHT = 720;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();

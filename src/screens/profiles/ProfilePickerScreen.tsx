@@ -50,7 +50,7 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
           {children.map((child) => (
             <ProfileTile
               key={child.id}
-              picture={<ChildAvatar child={child} size={grid.isCompact ? 'medium' : 'large'} />}
+              avatar={<ChildAvatar child={child} size={grid.isCompact ? 'medium' : 'large'} />}
               title={child.name}
               subtitle={formatMoney(child.balanceCents)}
               color={child.color}
@@ -60,7 +60,7 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
           ))}
           {children.length === 0 && (
             <ProfileTile
-              picture={<IconTile icon="person-add" tint="success" shape="circle" size={iconSize} />}
+              avatar={<IconTile icon="person-add" tint="success" shape="circle" size={iconSize} />}
               title={t('profiles.addFirstChild')}
               subtitle={t('profiles.needsPin')}
               grid={grid}
@@ -68,7 +68,7 @@ export function ProfilePickerScreen({ navigation }: ScreenProps<'ProfilePicker'>
             />
           )}
           <ProfileTile
-            picture={<IconTile icon="lock-closed" shape="circle" size={iconSize} />}
+            avatar={<IconTile icon="lock-closed" shape="circle" size={iconSize} />}
             title={t('profiles.parent')}
             subtitle={reviewCount > 0 ? t('profiles.reviewCount', { count: reviewCount }) : t('profiles.needsPin')}
             grid={grid}

@@ -10,7 +10,7 @@ import { applyOpacity } from '@/theme/colors';
 import type { ProfileGrid } from './useProfileGrid';
 
 interface ProfileTileProps {
-  picture: ReactNode;
+  avatar: ReactNode;
   title: string;
   subtitle: string;
   /** Tints the top of the tile. */
@@ -19,7 +19,7 @@ interface ProfileTileProps {
   onPress: () => void;
 }
 
-export function ProfileTile({ picture, title, subtitle, color, grid, onPress }: ProfileTileProps): ReactElement {
+export function ProfileTile({ avatar, title, subtitle, color, grid, onPress }: ProfileTileProps): ReactElement {
   return (
     <View className="p-1.5" style={{ width: `${Math.floor(100 / grid.columnCount)}%` }}>
       <PressableScale
@@ -37,7 +37,7 @@ export function ProfileTile({ picture, title, subtitle, color, grid, onPress }: 
             style={StyleSheet.absoluteFill}
           />
         )}
-        {picture}
+        {avatar}
         <Text
           variant={grid.isCompact ? 'strong' : 'heading'}
           role="none"

@@ -8,7 +8,7 @@ import { confirmBackupSaved, exportBackup, importBackup } from '@/services/backu
 import { getLastExportText, pickBackupText } from '../backupFiles';
 import { createPopulatedFamily, type PopulatedFamily } from '../populatedFamily';
 import { runReadUseCases } from './readUseCases';
-import { listBrokenRules } from './sqlAudit';
+import { listAuditViolations } from './sqlAudit';
 
 const MALFORMED_DATE_PATTERN = /^(-\d+|\d{5,}|0*NaN)-(\d\d|NaN)-(\d\d|NaN)$/;
 
@@ -26,7 +26,7 @@ function listMalformedValues(value: unknown): unknown[] {
 async function expectUsableImport({ platform, context }: PopulatedFamily, backup: Backup): Promise<void> {
   importBackup(context, backup);
   expect(selectFamilyTables(context.database)).toEqual(backup.tables);
-  expect(listBrokenRules(context.database)).toEqual([]);
+  expect(listAuditViolations(context.database)).toEqual([]);
 
   runAccrual(context);
   expect(listMalformedValues(await runReadUseCases(context))).toEqual([]);

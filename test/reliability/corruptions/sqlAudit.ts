@@ -26,7 +26,7 @@ const AUDIT_QUERIES = {
 };
 
 /** Import relies on `validateLedger`, so only a separate check can show what that function lets through. */
-export function listBrokenRules(database: Database): string[] {
+export function listAuditViolations(database: Database): string[] {
   return Object.entries(AUDIT_QUERIES)
     .filter(([, source]) => database.getFirstSync(source, []) !== null)
     .map(([rule]) => rule);

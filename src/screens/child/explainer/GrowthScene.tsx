@@ -13,11 +13,9 @@ import { CoinStack } from './CoinStack';
 import { SceneBackground } from './SceneBackground';
 
 const STAGE_DELAY_MS = 300;
-const MIN_PICTURE_HEIGHT = 108;
+const MIN_SCENE_HEIGHT = 108;
 /** The height of everything else on the tallest step. */
 const RESERVED_HEIGHT = 460;
-/** From here on, an exact amount would be too small to read in its column. */
-const MIN_COMPACT_AMOUNT_CENTS = 1_000_000;
 
 interface Stage {
   label: string;
@@ -33,39 +31,38 @@ interface GrowthSceneProps {
   conclusion: string;
 }
 
-/** At `fullSize`, two mascots fit in half of the width, and the tallest coin stack fits in the height. */
-function calculatePictureSizes(window: ScaledSize): { pictureHeight: number; fullSize: number } {
+/** At `mascotSize`, two mascots fit in half of the width, and the tallest coin stack fits in the height. */
+function calculateSceneSizes(window: ScaledSize): { sceneHeight: number; mascotSize: number } {
   const width = Math.min(window.width, CONTENT_MAX_WIDTH);
-  const availableHeight = Math.max(window.height - RESERVED_HEIGHT, MIN_PICTURE_HEIGHT);
-  const pictureHeight = Math.round(Math.min(0.72 * width, availableHeight));
-  return { pictureHeight, fullSize: Math.min(0.29 * width, 0.57 * pictureHeight) };
+  const availableHeight = Math.max(window.height - RESERVED_HEIGHT, MIN_SCENE_HEIGHT);
+  const sceneHeight = Math.round(Math.min(0.72 * width, availableHeight));
+  return { sceneHeight, mascotSize: Math.min(0.29 * width, 0.57 * sceneHeight) };
 }
 
 /** Stages appear from left to right. Reanimated skips their entrance under Reduce Motion. */
 export function GrowthScene({ stages, conclusion }: GrowthSceneProps): ReactElement {
-  const { formatMoney, formatCompactMoney } = useFormatters();
-  const { pictureHeight, fullSize } = calculatePictureSizes(useWindowDimensions());
+  const { formatShortMoney } = useFormatters();
+  const { sceneHeight, mascotSize } = calculateSceneSizes(useWindowDimensions());
 
   return (
     <Card variant="hero" tint="success" padded={false}>
-      <SceneBackground height={pictureHeight} />
+      <SceneBackground height={sceneHeight} />
       <View className="flex-row gap-2 px-3 pb-3">
         {stages.map(({ label, amountCents, mascotScales, earnedCoinCount }, stageIndex) => {
-          const formatStageMoney = amountCents < MIN_COMPACT_AMOUNT_CENTS ? formatMoney : formatCompactMoney;
-          const amount = (earnedCoinCount ? '+' : '') + formatStageMoney(amountCents);
+          const amount = (earnedCoinCount ? '+' : '') + formatShortMoney(amountCents);
           return (
             <View key={label} accessible role="img" aria-label={`${label}, ${amount}`} className="flex-1">
-              <View className="items-center justify-end pb-1" style={{ height: pictureHeight }}>
+              <View className="items-center justify-end pb-1" style={{ height: sceneHeight }}>
                 <Animated.View entering={BounceIn.delay(stageIndex * STAGE_DELAY_MS)}>
                   <View className="flex-row items-end justify-center">
                     {mascotScales.map((scale, index) => (
                       // The mascot's drawing has empty margins, which would separate adjacent coins.
-                      <View key={index} style={{ marginHorizontal: (-scale * fullSize) / 6 }}>
-                        <Mascot size={scale * fullSize} />
+                      <View key={index} style={{ marginHorizontal: (-scale * mascotSize) / 6 }}>
+                        <Mascot size={scale * mascotSize} />
                       </View>
                     ))}
                   </View>
-                  {earnedCoinCount ? <CoinStack coinCount={earnedCoinCount} width={0.6 * fullSize} /> : null}
+                  {earnedCoinCount ? <CoinStack coinCount={earnedCoinCount} width={0.6 * mascotSize} /> : null}
                 </Animated.View>
               </View>
               <Figure variant={stages.length > 2 ? 'heading' : 'title'} tone={stageIndex === 0 ? 'neutral' : 'success'}>

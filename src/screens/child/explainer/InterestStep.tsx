@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type InterestLesson, projectYearInterestCents, projectYears } from '@/domain/interestLesson';
+import { type InterestLesson, projectYearInterestCents, projectYearEndBalanceCents } from '@/domain/interestLesson';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { GrowthScene } from './GrowthScene';
@@ -17,7 +17,11 @@ export function InterestStep({ lesson }: { lesson: InterestLesson }): ReactEleme
       <GrowthScene
         stages={[
           { label: t('time.today'), amountCents: lesson.balanceCents, mascotScales: [1] },
-          { label: t('explainer.after', { duration }), amountCents: projectYears(lesson, 1), mascotScales: [1, 0.5] },
+          {
+            label: t('explainer.after', { duration }),
+            amountCents: projectYearEndBalanceCents(lesson, 1),
+            mascotScales: [1, 0.5],
+          },
         ]}
         conclusion={t('explainer.interest.conclusion', { interest: formatMoney(projectYearInterestCents(lesson, 1)) })}
       />

@@ -2,7 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { type InterestLesson, LESSON_YEARS, listSpendingOptionsCents, projectYears } from '@/domain/interestLesson';
+import {
+  type InterestLesson,
+  LESSON_YEARS,
+  listSpendingOptionsCents,
+  projectYearEndBalanceCents,
+} from '@/domain/interestLesson';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { GrowthScene } from './GrowthScene';
@@ -17,7 +22,7 @@ export function SpendOrSaveStep({ lesson }: { lesson: InterestLesson }): ReactEl
   function projectStage(yearCount: number): { label: string; amountCents: number } {
     return {
       label: t('explainer.after', { duration: t('time.years', { count: yearCount }) }),
-      amountCents: projectYears({ ...lesson, balanceCents: amountCents }, yearCount),
+      amountCents: projectYearEndBalanceCents({ ...lesson, balanceCents: amountCents }, yearCount),
     };
   }
 

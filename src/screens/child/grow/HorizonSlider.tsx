@@ -26,7 +26,7 @@ export function HorizonSlider({ horizonMonths, onChange }: HorizonSliderProps): 
   const colors = useThemeColors();
   const stopIndex = HORIZON_MONTH_STOPS.indexOf(horizonMonths);
   // Constant during a drag: an intermediate `value` that arrives after the release would pull the thumb back.
-  const [restingIndex, setRestingIndex] = useState(stopIndex);
+  const [committedIndex, setCommittedIndex] = useState(stopIndex);
 
   function selectStop(newStopIndex: number): void {
     const newHorizonMonths = HORIZON_MONTH_STOPS[Math.round(newStopIndex)];
@@ -38,7 +38,7 @@ export function HorizonSlider({ horizonMonths, onChange }: HorizonSliderProps): 
 
   function commitStop(newStopIndex: number): void {
     selectStop(newStopIndex);
-    setRestingIndex(newStopIndex);
+    setCommittedIndex(newStopIndex);
   }
 
   function commitAdjacentStop({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
@@ -63,7 +63,7 @@ export function HorizonSlider({ horizonMonths, onChange }: HorizonSliderProps): 
           minimumValue={0}
           maximumValue={LAST_STOP_INDEX}
           step={1}
-          value={restingIndex}
+          value={committedIndex}
           tapToSeek
           thumbSize={28}
           thumbTintColor={colors.primary}

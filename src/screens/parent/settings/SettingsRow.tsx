@@ -11,19 +11,19 @@ interface SettingsRowProps {
   icon: IconName;
   tint?: Tint;
   title: string;
-  value: string;
+  subtitle: string;
 }
 
-export function SettingsRow({ route, icon, tint, title, value }: SettingsRowProps): ReactElement {
+export function SettingsRow({ route, icon, tint, title, subtitle }: SettingsRowProps): ReactElement {
   const navigation = useNavigation();
 
   return (
     <ListRow
-      aria-label={`${title}, ${value}`}
+      aria-label={`${title}, ${subtitle}`}
       leading={<IconTile icon={icon} tint={tint} />}
       title={title}
       titleTone={tint === 'danger' ? 'danger' : 'neutral'}
-      subtitle={value}
+      subtitle={subtitle}
       chevron
       onPress={() => navigation.navigate(route)}
     />

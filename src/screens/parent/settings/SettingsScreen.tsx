@@ -27,22 +27,22 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<Header title={t('settings.title')} />}>
       <Section title={t('settings.family')}>
         <ListCard>
-          <SettingsRow route="FamilySettings" icon="home" title={t('onboarding.familyName')} value={family.name} />
+          <SettingsRow route="FamilySettings" icon="home" title={t('onboarding.familyName')} subtitle={family.name} />
           <SettingsRow
             route="FamilySettings"
             icon="cash"
             tint="success"
             title={t('onboarding.currencySymbol')}
-            value={family.currencySymbol}
+            subtitle={family.currencySymbol}
           />
           <SettingsRow
             route="WeekStart"
             icon="calendar"
             tint="info"
             title={t('settings.weekStart')}
-            value={formatWeekday(family.weekStart)}
+            subtitle={formatWeekday(family.weekStart)}
           />
-          <SettingsRow route="ChangePin" icon="key" title={t('pin.change.title')} value={t('pin.change.hint')} />
+          <SettingsRow route="ChangePin" icon="key" title={t('pin.change.title')} subtitle={t('pin.change.hint')} />
         </ListCard>
       </Section>
       <Section title={t('settings.appearance')}>
@@ -60,21 +60,21 @@ export function SettingsScreen(): ReactElement {
             icon="share"
             tint="info"
             title={t('backup.export.title')}
-            value={lastExportLabel}
+            subtitle={lastExportLabel}
           />
           <SettingsRow
             route="ImportBackup"
             icon="download"
             tint="success"
             title={t('backup.import.title')}
-            value={t('backup.import.hint')}
+            subtitle={t('backup.import.hint')}
           />
           <SettingsRow
             route="EraseData"
             icon="trash"
             tint="danger"
             title={t('settings.erase.action')}
-            value={t('settings.erase.hint')}
+            subtitle={t('settings.erase.hint')}
           />
         </ListCard>
       </Section>
