@@ -13,6 +13,10 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
+export async function scrollToText(page: Page, text: string | RegExp, alignment: 'start' | 'center' = 'start') {
+  await getVisibleText(page, text).evaluate((element, block) => element.scrollIntoView({ block }), alignment);
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
   await getControl(page, 'button', name).click();
 }

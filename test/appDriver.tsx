@@ -6,6 +6,7 @@ import type { Platform } from '@/platform/types';
 
 import { TEST_PIN } from './builders';
 import { createNamePattern } from './createNamePattern';
+import type { TestPlatform } from './fakes/platform';
 
 /** Longer than any transition, count-up or double-tap guard in the app. */
 const SETTLE_DURATION_MS = 600;
@@ -21,6 +22,13 @@ export async function waitUntilIdle() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step += 1) {
     await advanceTimers(SETTLE_DURATION_MS / SETTLE_STEP_COUNT);
   }
+}
+
+/** Moves the platform's clock, and waits for the app's next check of it. */
+export async function advanceClock({ clock }: TestPlatform, durationMs: number) {
+  clock.advanceMs(durationMs);
+  await advanceTimers(1000);
+  await waitUntilIdle();
 }
 
 /** Renders the whole app on `platform`, and waits for its launch tasks. */
@@ -39,6 +47,11 @@ export async function changeAppState(state: AppStateStatus) {
   const activeCalls = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
   act(() => activeCalls.forEach(([, listener]) => listener(state)));
   await waitUntilIdle();
+}
+
+export async function leaveAndReopenApp() {
+  await changeAppState('background');
+  await changeAppState('active');
 }
 
 /** Returns the last match, because a sheet follows the screen beneath it in the tree. */
@@ -92,6 +105,15 @@ export async function createPin(pin = TEST_PIN) {
   await enterPin(pin);
   await pressButton('Continue');
   await enterPin(pin);
+}
+
+/** Launches the app and opens Mia's profile, on the Chores tab unless `tabName` is given. */
+export async function launchChildHome(platform: Platform, tabName?: string) {
+  await launchApp(platform);
+  await pressButton('Mia');
+  if (tabName) {
+    await selectTab(tabName);
+  }
 }
 
 /** Starts from Profile Picker. */

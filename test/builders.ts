@@ -16,12 +16,13 @@ import type { FakeClock } from './fakes/clock';
 import { createTestPlatform, type TestPlatformOptions } from './fakes/platform';
 
 export const TEST_PIN = '2580';
+export const TEST_FAMILY = { name: 'The Riveras', currencySymbol: '$', weekStart: 0 };
 
 /** Completes first run through the real services. The clock starts at noon on Monday 4 January 2027. */
 export async function createTestFamily(options?: TestPlatformOptions) {
   const platform = createTestPlatform(options);
   const context = createServiceContext(platform);
-  await createFamily(context, { name: 'The Riveras', currencySymbol: '$', weekStart: 0 }, TEST_PIN);
+  await createFamily(context, TEST_FAMILY, TEST_PIN);
   return { platform, context, clock: platform.clock };
 }
 

@@ -6,10 +6,11 @@ import { launchApp, openParentDashboard, pressButton } from './appDriver';
 
 const SIGNED_AMOUNT_PATTERN = /^[^,]+, [+−]/;
 
-export async function launchChildDetail(platform: Platform, childName = 'Mia') {
+/** Launches the app and opens Mia's Child Detail as the parent. */
+export async function launchChildDetail(platform: Platform) {
   await launchApp(platform);
   await openParentDashboard();
-  await pressButton(childName);
+  await pressButton('Mia');
 }
 
 /** Presses the keypad's key for each character of `amountText`. */

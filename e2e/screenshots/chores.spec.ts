@@ -7,6 +7,7 @@ import {
   openParentDashboard,
   openScenario,
   pressButton,
+  scrollToText,
   selectOption,
   selectTab,
 } from '../actions';
@@ -29,11 +30,7 @@ async function openCalendar(page: Page, scenarioName: string) {
   await pressButton(page, 'Chores');
 }
 
-async function scrollToText(page: Page, text: string | RegExp) {
-  await getVisibleText(page, text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
-
-test('chores: empty states', async ({ page, captureScreenshot }) => {
+test('empty states', async ({ page, captureScreenshot }) => {
   await openScenario(page, 'first-day');
   await pressButton(page, 'Zoe');
   await captureScreenshot('child-chores-empty');
@@ -50,7 +47,7 @@ test('chores: empty states', async ({ page, captureScreenshot }) => {
   await captureScreenshot('chore-list-empty');
 });
 
-test('chores: editor', async ({ page, captureScreenshot, setFaults }) => {
+test('editor', async ({ page, captureScreenshot, setFaults }) => {
   await openCalendar(page, 'first-day');
   await pressButton(page, 'New chore');
   await captureScreenshot('chore-editor-empty');
@@ -72,11 +69,11 @@ test('chores: editor', async ({ page, captureScreenshot, setFaults }) => {
   await setFaults(['databaseWrite']);
   await pressButton(page, 'Save');
   await getVisibleText(page, "Couldn't save, try again").waitFor();
-  await scrollToText(page, /claims it first/);
+  await scrollToText(page, /claims it first/, 'center');
   await captureScreenshot('chore-editor-error');
 });
 
-test('chores: calendar', async ({ page, captureScreenshot, setFaults }) => {
+test('calendar', async ({ page, captureScreenshot, setFaults }) => {
   await openCalendar(page, 'family');
   await captureScreenshot('chore-calendar-typical');
   await pressButton(page, 'Wash the car');
@@ -100,7 +97,7 @@ test('chores: calendar', async ({ page, captureScreenshot, setFaults }) => {
   await captureScreenshot('occurrence-mark-done-error');
 });
 
-test('chores: list and archiving', async ({ page, captureScreenshot }) => {
+test('list and archiving', async ({ page, captureScreenshot }) => {
   await openCalendar(page, 'family');
   await pressButton(page, 'All chores');
   await captureScreenshot('chore-list-typical');
@@ -110,18 +107,18 @@ test('chores: list and archiving', async ({ page, captureScreenshot }) => {
   await pressButton(page, 'Archive chore');
   await captureScreenshot('chore-editor-archive-dialog');
   await pressButton(page, 'Archive');
-  await scrollToText(page, 'Restore');
+  await scrollToText(page, 'Restore', 'center');
   await captureScreenshot('chore-list-archived');
 });
 
-test('chores: no assignee', async ({ page, captureScreenshot }) => {
+test('no assignee', async ({ page, captureScreenshot }) => {
   await openCalendar(page, 'notices');
   await captureScreenshot('chore-calendar-unassigned');
   await pressButton(page, 'Choose a child');
   await captureScreenshot('chore-editor-unassigned');
 });
 
-test('chores: review', async ({ page, captureScreenshot, setFaults }) => {
+test('review', async ({ page, captureScreenshot, setFaults }) => {
   await openScenario(page);
   await openParentDashboard(page);
   await pressButton(page, 'Review Invoices');
@@ -140,7 +137,7 @@ test('chores: review', async ({ page, captureScreenshot, setFaults }) => {
   await captureScreenshot('reject-invoice-error');
 });
 
-test('chores: child tabs', async ({ page, captureScreenshot, setFaults }) => {
+test('child tabs', async ({ page, captureScreenshot, setFaults }) => {
   await openScenario(page);
   await pressButton(page, 'Mia');
   await captureScreenshot('child-chores-typical');
@@ -162,7 +159,7 @@ test('chores: child tabs', async ({ page, captureScreenshot, setFaults }) => {
   await captureScreenshot('send-invoice-error');
 });
 
-test('chores: eight daily chores', async ({ page, captureScreenshot }) => {
+test('eight daily chores', async ({ page, captureScreenshot }) => {
   await openCalendar(page, 'first-day');
   for (const title of DAILY_CHORE_TITLES) {
     await pressButton(page, 'New chore');
@@ -175,11 +172,11 @@ test('chores: eight daily chores', async ({ page, captureScreenshot }) => {
   await page.reload();
   await pressButton(page, 'Zoe');
   await captureScreenshot('child-chores-daily');
-  await scrollToText(page, 'Coming up');
+  await scrollToText(page, 'Coming up', 'center');
   await captureScreenshot('child-chores-daily-other-days');
 });
 
-test('chores: extreme child tabs', async ({ page, captureScreenshot }) => {
+test('extreme child tabs', async ({ page, captureScreenshot }) => {
   await openScenario(page, 'extreme');
   await pressButton(page, /^Maximiliana/);
   await pressButton(page, 'Nice!');
@@ -193,14 +190,14 @@ test('chores: extreme child tabs', async ({ page, captureScreenshot }) => {
   await captureScreenshot('send-invoice-extreme');
 });
 
-test('chores: extreme parent screens', async ({ page, captureScreenshot }) => {
+test('extreme parent screens', async ({ page, captureScreenshot }) => {
   await openCalendar(page, 'extreme');
   await selectOption(page, 'Thursday, January 7');
   await captureScreenshot('chore-calendar-extreme');
   await pressButton(page, /Needs a fix/);
   await captureScreenshot('occurrence-extreme');
   await pressButton(page, 'Edit chore');
-  await scrollToText(page, 'Repeats');
+  await scrollToText(page, 'Repeats', 'center');
   await captureScreenshot('chore-editor-extreme');
   await pressButton(page, 'Back');
   await pressButton(page, 'All chores');
@@ -209,7 +206,7 @@ test('chores: extreme parent screens', async ({ page, captureScreenshot }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Review Invoices');
   await captureScreenshot('review-extreme');
-  await scrollToText(page, 'Decline');
+  await scrollToText(page, 'Decline', 'center');
   await captureScreenshot('review-purchase-extreme');
   await pressButton(page, /^Decline/);
   await captureScreenshot('decline-purchase-extreme');

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   enterPin,
   fillField,
@@ -8,16 +6,13 @@ import {
   openParentDashboard,
   openScenario,
   pressButton,
+  scrollToText,
   selectOption,
 } from '../actions';
 import { test } from '../fixtures';
 import { enterAmount, openChildDetail } from '../ledgerActions';
 
 const LONGEST_NAME = 'Maximiliana Wilhelmina Theresa';
-
-async function scrollToText(page: Page, text: string | RegExp) {
-  await getVisibleText(page, text).evaluate((element) => element.scrollIntoView());
-}
 
 test('dashboard', async ({ page, captureScreenshot }) => {
   const statesByScenario = { family: 'typical', 'no-children': 'empty', 'first-day': 'first-day', notices: 'notices' };

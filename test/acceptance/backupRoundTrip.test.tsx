@@ -2,6 +2,7 @@ import { selectFamilyTables } from '@/db/familyTables';
 import { approveInvoice } from '@/services/claims';
 
 import { createPin, enterPin, getControl, launchApp, openSettings, pressButton } from '../appDriver';
+import { getLastExportText } from '../backupFiles';
 import { addChild, addClaim, addInvoice, createTestFamily } from '../builders';
 
 it('check 10: restores identical data after an export and an erase', async () => {
@@ -24,7 +25,7 @@ it('check 10: restores identical data after an export and an erase', async () =>
   await pressButton('Erase everything');
   await enterPin();
 
-  platform.files.queuePickedFile(platform.files.sharedFiles[0]!.text);
+  platform.files.queuePickedFile(getLastExportText(platform));
   await pressButton('Restore a backup');
   await pressButton('Choose file');
   await pressButton('Restore this backup');

@@ -1,20 +1,10 @@
-import { selectChildTransactions } from '@/db/transactions';
 import { skipOccurrence } from '@/services/chores';
 import { approveInvoice, cancelClaim, rejectInvoice } from '@/services/claims';
 import type { ServiceContext } from '@/services/context';
 import { approvePurchase, createGoal, declinePurchase, requestPurchase } from '@/services/goals';
-import { recordManualTransaction, voidTransaction } from '@/services/ledger';
+import { voidTransaction } from '@/services/ledger';
 
-import { addChild, addChore, addClaim, addInvoice, createTestFamily } from '../builders';
-
-function addDeposit(context: ServiceContext, childId: string, amountCents: number): string {
-  recordManualTransaction(context, childId, { type: 'deposit', amountCents, note: 'From Grandma' });
-  const deposit = selectChildTransactions(context.database, childId).at(-1);
-  if (!deposit) {
-    throw new Error(`child ${childId} has no transaction after a deposit`);
-  }
-  return deposit.id;
-}
+import { addChild, addChore, addClaim, addInvoice, addTransaction, createTestFamily } from '../builders';
 
 function addClaimInEachState(context: ServiceContext, childId: string) {
   const claimed = addClaim(context, childId, { assignmentMode: 'specific', assignees: [childId] });
@@ -68,7 +58,7 @@ export async function createPopulatedFamily() {
 
   const skippedOccurrence = { choreId, occurrenceDate: '2027-01-07' };
   skipOccurrence(context, skippedOccurrence);
-  voidTransaction(context, addDeposit(context, childId, 400));
+  voidTransaction(context, addTransaction(context, childId, 400, 'From Grandma'));
   createGoal(context, siblingId, { name: 'Bike', emoji: '🚲', priceCents: 9000 });
 
   return {
@@ -79,7 +69,7 @@ export async function createPopulatedFamily() {
     skippedOccurrence,
     /** A turn of `childId` that stays in the claim window until 11 January. */
     openOccurrence: { choreId, occurrenceDate: '2027-01-08' },
-    depositId: addDeposit(context, childId, 700),
+    depositId: addTransaction(context, childId, 700, 'From Grandma'),
     claims: addClaimInEachState(context, childId),
     siblingInvoiceId: addInvoice(context, siblingId).claimId,
     ...addGoalInEachState(context, childId),

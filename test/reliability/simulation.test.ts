@@ -4,14 +4,14 @@ import type { ErrorCode } from '@/domain/errors';
 import { createServiceContext } from '@/services/context';
 import { createFamily } from '@/services/family';
 
-import { TEST_PIN } from '../builders';
+import { TEST_FAMILY, TEST_PIN } from '../builders';
 import { createTestPlatform } from '../fakes/platform';
 import { CHILD_COMMANDS } from './commands/children';
 import { CHORE_COMMANDS } from './commands/chores';
 import { CLAIM_COMMANDS } from './commands/claims';
 import { type Coverage, STATE_PREDICATES } from './commands/coverage';
 import { DEVICE_COMMANDS } from './commands/device';
-import { FAMILY_COMMANDS, NEW_FAMILY } from './commands/family';
+import { FAMILY_COMMANDS } from './commands/family';
 import { GOAL_COMMANDS } from './commands/goals';
 import { LEDGER_COMMANDS } from './commands/ledger';
 import { formatDay, parseDay } from './model/calendar';
@@ -57,7 +57,7 @@ describe('random sequences of use cases, clock changes, restarts and backups', (
       const property = fc.asyncProperty(firstDayArbitrary, sequenceArbitrary, async (firstDay, sequence) => {
         const platform = createTestPlatform({ now: new Date(`${formatDay(firstDay)}T12:00:00`) });
         const context = createServiceContext(platform);
-        await createFamily(context, NEW_FAMILY, TEST_PIN);
+        await createFamily(context, TEST_FAMILY, TEST_PIN);
 
         await fc.asyncModelRun(
           () => ({ model: createModel(firstDay), real: { platform, context, coverage } }),

@@ -1,3 +1,4 @@
+import { failStatements } from '@test/databaseFailures';
 import { createFakeDatabase } from '@test/fakes/database';
 import { readBackupV1 } from '@test/fixtures/backupV1';
 
@@ -46,11 +47,7 @@ it('uses a journal that is deleted on commit, so that it retains no erased rows'
 
 it('rolls back a migration whose commit fails', () => {
   const database = createFakeDatabase();
-  database.setStatementHook((source) => {
-    if (source === 'COMMIT') {
-      throw new Error('disk full');
-    }
-  });
+  failStatements(database, /^COMMIT$/);
 
   expect(() => prepareDatabase(database)).toThrow('disk full');
 

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+import { formatDay, listDays, parseDay } from '@test/reliability/model/calendar';
+import { isScheduled } from '@test/reliability/model/chores';
+
 import { listCalendarDays, listOccurrenceDates, listScheduledDays } from '../recurrence';
 import { type ChoreSchedule, RECURRENCES } from '../types';
 
@@ -40,29 +43,6 @@ describe('listOccurrenceDates', () => {
   });
 });
 
-/** Counts from 1 January 2027 in UTC, independently of the date functions under test. */
-function formatDayOffset(dayOffset: number): string {
-  return new Date(Date.UTC(2027, 0, 1 + dayOffset)).toISOString().slice(0, 10);
-}
-
-function isScheduled({ recurrence, weekdays, startDate }: ChoreSchedule, dayOffset: number, elapsedDays: number) {
-  const day = new Date(formatDayOffset(dayOffset));
-  const startDayOfMonth = new Date(startDate).getUTCDate();
-  const isLastDayOfMonth = formatDayOffset(dayOffset + 1).endsWith('-01');
-  switch (recurrence) {
-    case 'none':
-      return elapsedDays === 0;
-    case 'daily':
-      return true;
-    case 'weekly':
-      return weekdays.includes(day.getUTCDay());
-    case 'biweekly':
-      return weekdays.includes(day.getUTCDay()) && elapsedDays % 14 < 7;
-    case 'monthly':
-      return day.getUTCDate() === startDayOfMonth || (isLastDayOfMonth && day.getUTCDate() < startDayOfMonth);
-  }
-}
-
 it('numbers occurrences as a day-by-day count from the start date does', () => {
   const scenarios = fc.record({
     recurrence: fc.constantFrom(...RECURRENCES),
@@ -72,11 +52,14 @@ it('numbers occurrences as a day-by-day count from the start date does', () => {
   });
 
   const property = fc.property(scenarios, ({ recurrence, weekdays, startOffset, fromOffset }) => {
-    const schedule = { recurrence, weekdays, startDate: formatDayOffset(startOffset) };
-    const range = { fromDate: formatDayOffset(fromOffset), toDate: formatDayOffset(fromOffset + 45) };
-    const expectedDays = Array.from({ length: fromOffset + 46 }, (_, offset) => offset)
-      .filter((offset) => offset >= startOffset && isScheduled(schedule, offset, offset - startOffset))
-      .map((offset, occurrenceIndex) => ({ date: formatDayOffset(offset), occurrenceIndex }))
+    const startDay = parseDay('2027-01-01') + startOffset;
+    const fromDay = parseDay('2027-01-01') + fromOffset;
+    const toDay = fromDay + 45;
+    const schedule = { recurrence, weekdays, startDate: formatDay(startDay) };
+    const range = { fromDate: formatDay(fromDay), toDate: formatDay(toDay) };
+    const expectedDays = listDays(startDay, toDay)
+      .filter((day) => isScheduled({ recurrence, weekdays, startDay }, day))
+      .map((day, occurrenceIndex) => ({ date: formatDay(day), occurrenceIndex }))
       .filter(({ date }) => date >= range.fromDate);
 
     expect(listScheduledDays(schedule, listCalendarDays(range))).toEqual(expectedDays);

@@ -1,6 +1,7 @@
 import { selectFamilyTables } from '@/db/familyTables';
 import { parseBackup } from '@/domain/backup';
 import type { ErrorCode } from '@/domain/errors';
+import { getLastExportText, pickBackupText } from '@test/backupFiles';
 import { addChild, addInvoice, createTestFamily, openAppOn, TEST_PIN } from '@test/builders';
 import type { TestPlatform } from '@test/fakes/platform';
 import { BACKUP_V1_TEXT, readBackupV1 } from '@test/fixtures/backupV1';
@@ -24,16 +25,12 @@ beforeEach(async () => {
 });
 
 async function importText(text: string, sizeBytes?: number): Promise<void> {
-  platform.files.queuePickedFile(text, { sizeBytes });
-  const backup = await pickBackup(context);
-  if (backup) {
-    importBackup(context, backup);
-  }
+  importBackup(context, await pickBackupText(platform, context, text, sizeBytes));
 }
 
 async function exportText(): Promise<string> {
   await exportBackup(context);
-  return platform.files.sharedFiles.at(-1)?.text ?? '';
+  return getLastExportText(platform);
 }
 
 describe('export', () => {

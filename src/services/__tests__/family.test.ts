@@ -1,4 +1,5 @@
 import { createTestFamily, TEST_PIN } from '@test/builders';
+import { failStatements } from '@test/databaseFailures';
 import { createTestPlatform } from '@test/fakes/platform';
 import { readBackupV1 } from '@test/fixtures/backupV1';
 import { matchErrorCode } from '@test/matchers';
@@ -75,11 +76,7 @@ describe('eraseAllData', () => {
 
   it('keeps the secret when the data cannot be deleted', async () => {
     const { context, platform } = await createTestFamily();
-    platform.database.setStatementHook((source) => {
-      if (source === 'COMMIT') {
-        throw new Error('disk full');
-      }
-    });
+    failStatements(platform.database, /^COMMIT$/);
 
     await expect(eraseAllData(context)).rejects.toThrow('disk full');
 

@@ -1,20 +1,9 @@
+import { en } from '@/i18n/locales/en';
 import { addChild, addInvoice, addTransaction, createTestFamily, openAppOn } from '@test/builders';
 
 import { approveInvoice } from '../claims';
 import { voidTransaction } from '../ledger';
 import { getStatement, shareLedgerCsv } from '../statements';
-
-const LABELS = {
-  columns: { date: 'Date', type: 'Type', description: 'Description', amount: 'Amount', balance: 'Balance' },
-  types: {
-    deposit: 'Deposit',
-    withdrawal: 'Withdrawal',
-    allowance: 'Allowance',
-    chore_payment: 'Chore',
-    interest: 'Interest',
-    void: 'Void',
-  },
-};
 
 describe('getStatement', () => {
   it('counts a voided withdrawal as money in and a voided deposit as money out', async () => {
@@ -64,7 +53,7 @@ describe('shareLedgerCsv', () => {
     const { context, platform } = await createTestFamily();
     const childId = addChild(context, { name, startingBalanceCents: 1000 });
     addTransaction(context, childId, -400, note);
-    await shareLedgerCsv(context, childId, LABELS);
+    await shareLedgerCsv(context, childId, en.ledger);
     return platform.files.sharedFiles[0];
   }
 

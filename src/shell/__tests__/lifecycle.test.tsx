@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { exportBackup } from '@/services/backup';
-import { advanceTimers, changeAppState, getControl, launchApp, pressButton, waitUntilIdle } from '@test/appDriver';
+import {
+  advanceClock,
+  advanceTimers,
+  changeAppState,
+  getControl,
+  launchApp,
+  launchChildHome,
+  pressButton,
+} from '@test/appDriver';
 import { addChild, addChore, createTestFamily } from '@test/builders';
+import { failStatements } from '@test/databaseFailures';
 import type { TestPlatform } from '@test/fakes/platform';
 
 /** Mia earns 1.00 a day, and the clock is one minute before midnight. */
@@ -12,19 +21,8 @@ async function createFamilyBeforeMidnight() {
   return family;
 }
 
-async function advanceToMidnight({ clock }: TestPlatform) {
-  clock.advanceMs(60_000);
-  await advanceTimers(1000);
-  await waitUntilIdle();
-}
-
-/** Returns a mock that records each failure. */
-function failStatements({ database }: TestPlatform, sourcePattern: RegExp) {
-  const throwError = jest.fn(() => {
-    throw new Error('disk I/O error');
-  });
-  database.setStatementHook((source) => sourcePattern.test(source) && throwError());
-  return throwError;
+function advanceToMidnight(platform: TestPlatform) {
+  return advanceClock(platform, 60_000);
 }
 
 it('posts interest on return to the foreground', async () => {
@@ -64,9 +62,8 @@ describe('an accrual that fails at midnight', () => {
     const family = await createFamilyBeforeMidnight();
     platform = family.platform;
     addChore(family.context, { startDate: '2027-01-05' });
-    await launchApp(platform);
-    await pressButton('Mia');
-    failedInsert = failStatements(platform, /^INSERT/);
+    await launchChildHome(platform);
+    failedInsert = failStatements(platform.database, /^INSERT/);
     await advanceToMidnight(platform);
   });
 
@@ -127,7 +124,7 @@ describe('a screen that fails to render', () => {
   beforeEach(async () => {
     ({ platform } = await createFamilyBeforeMidnight());
     await launchApp(platform);
-    failStatements(platform, /SELECT/);
+    failStatements(platform.database, /SELECT/);
     await pressButton('Mia');
     jest.mocked(console.error).mockClear();
   });

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  advanceTimers,
+  advanceClock,
   changeAppState,
   enterPin,
   fillField,
   getControl,
   launchApp,
+  leaveAndReopenApp,
   openParentDashboard,
   pressButton,
   restartApp,
-  waitUntilIdle,
 } from '@test/appDriver';
 import { addChild, createTestFamily } from '@test/builders';
 import type { TestPlatform } from '@test/fakes/platform';
@@ -19,17 +19,6 @@ import { suspendNextCall } from '@test/suspendNextCall';
 const IDLE_TIMEOUT_MS = 180_000;
 
 let platform: TestPlatform;
-
-async function advanceClock(durationMs: number) {
-  platform.clock.advanceMs(durationMs);
-  await advanceTimers(1000);
-  await waitUntilIdle();
-}
-
-async function leaveAndReopenApp() {
-  await changeAppState('background');
-  await changeAppState('active');
-}
 
 function expectOnlyProfilePicker() {
   expect(screen.getAllByRole('button', { includeHiddenElements: true })).toHaveLength(2);
@@ -129,27 +118,27 @@ it('continues under a system overlay', async () => {
 
 describe('the idle timeout', () => {
   it('keeps the session just before three minutes', async () => {
-    await advanceClock(IDLE_TIMEOUT_MS - 1);
+    await advanceClock(platform, IDLE_TIMEOUT_MS - 1);
 
     expect(getControl('button', 'Settings')).toBeOnTheScreen();
   });
 
   it('ends the session at three minutes', async () => {
-    await advanceClock(IDLE_TIMEOUT_MS);
+    await advanceClock(platform, IDLE_TIMEOUT_MS);
 
     expectOnlyProfilePicker();
   });
 
   it('restarts on input', async () => {
-    await advanceClock(IDLE_TIMEOUT_MS - 1);
+    await advanceClock(platform, IDLE_TIMEOUT_MS - 1);
     await pressButton('Settings');
-    await advanceClock(IDLE_TIMEOUT_MS - 1);
+    await advanceClock(platform, IDLE_TIMEOUT_MS - 1);
 
     expect(getControl('heading', 'Settings')).toBeOnTheScreen();
   });
 
   it('is not extended by setting the clock back', async () => {
-    await advanceClock(-3_600_000);
+    await advanceClock(platform, -3_600_000);
 
     expectOnlyProfilePicker();
   });

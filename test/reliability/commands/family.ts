@@ -4,13 +4,11 @@ import { selectFamilyTables } from '@/db/familyTables';
 import { confirmBackupSaved, exportBackup, importBackup, restoreFamily } from '@/services/backup';
 import { createFamily, eraseAllData, updateFamilySettings } from '@/services/family';
 
-import { TEST_PIN } from '../../builders';
-import { getLastExportText, pickBackupText } from '../backupFiles';
 import { defineCommand, NO_INPUT, type System } from './defineCommand';
 import { selectNoTarget } from './targets';
+import { getLastExportText, pickBackupText } from '../../backupFiles';
+import { TEST_FAMILY, TEST_PIN } from '../../builders';
 import { assertRule, createModel, type Model } from '../model/state';
-
-export const NEW_FAMILY = { name: 'The Riveras', currencySymbol: '$', weekStart: 0 };
 
 function pickLastExport({ platform, context }: System) {
   return pickBackupText(platform, context, getLastExportText(platform));
@@ -30,7 +28,7 @@ export const FAMILY_COMMANDS = [
       if (erasesFirst) {
         await eraseAllData(context);
       }
-      await createFamily(context, NEW_FAMILY, TEST_PIN);
+      await createFamily(context, TEST_FAMILY, TEST_PIN);
     },
     updateModel: (model, _, { erasesFirst }) => {
       assertRule(erasesFirst, 'family_exists');

@@ -5,7 +5,7 @@ import { validateLedger } from '@/domain/validation';
 import { runAccrual } from '@/services/accrual';
 import { confirmBackupSaved, exportBackup, importBackup } from '@/services/backup';
 
-import { getLastExportText, pickBackupText } from '../backupFiles';
+import { getLastExportText, pickBackupText } from '../../backupFiles';
 import { createPopulatedFamily, type PopulatedFamily } from '../populatedFamily';
 import { runReadUseCases } from './readUseCases';
 import { listAuditViolations } from './sqlAudit';

@@ -1,4 +1,4 @@
-import type { LedgerCsvLabels } from '@/domain/ledgerCsv';
+import { en } from '@/i18n/locales/en';
 import { getChild, listChildren } from '@/services/children';
 import { getChore, listChores } from '@/services/chores';
 import { getClaim, listChildClaims } from '@/services/claims';
@@ -16,18 +16,6 @@ import {
 import { getReviewQueue } from '@/services/review';
 import { getInterestTotals, getSavingsOverview } from '@/services/savings';
 import { getStatement, shareLedgerCsv } from '@/services/statements';
-
-const CSV_LABELS: LedgerCsvLabels = {
-  columns: { date: 'Date', type: 'Type', description: 'Description', amount: 'Amount', balance: 'Balance' },
-  types: {
-    deposit: 'Deposit',
-    withdrawal: 'Withdrawal',
-    allowance: 'Allowance',
-    chore_payment: 'Chore',
-    interest: 'Interest',
-    void: 'Void',
-  },
-};
 
 /** Reads `requestedMonth`, or the newest month when it is `null`, and every older one. */
 function readLedgerMonths(context: ServiceContext, childId: string, requestedMonth: string | null): unknown[] {
@@ -57,7 +45,7 @@ export async function runReadUseCases(context: ServiceContext): Promise<unknown[
   const today = getToday(context);
   const children = listChildren(context);
   for (const child of children) {
-    await shareLedgerCsv(context, child.id, CSV_LABELS);
+    await shareLedgerCsv(context, child.id, en.ledger);
   }
   return [
     findFamily(context),

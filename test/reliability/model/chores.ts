@@ -3,7 +3,10 @@ import { assertRule, type ChoreTerms, getRow, type Model } from './state';
 
 export const MAX_REWARD_CENTS = 999_999;
 
-export function isScheduled({ startDay, recurrence, weekdays }: ChoreTerms, day: EpochDay): boolean {
+export function isScheduled(
+  { startDay, recurrence, weekdays }: Pick<ChoreTerms, 'startDay' | 'recurrence' | 'weekdays'>,
+  day: EpochDay,
+): boolean {
   if (day < startDay) {
     return false;
   }

@@ -14,14 +14,18 @@ function getExportedFile() {
   return new File(Paths.cache, 'exports', BACKUP.fileName);
 }
 
-function queuePickedFile(text: string) {
+function createPickerCopy(text: string) {
   const file = new File(Paths.cache, 'DocumentPicker', 'copy.json');
   file.create({ intermediates: true });
   file.write(text);
+  return file;
+}
+
+function queuePickedFile(text: string) {
+  const file = createPickerCopy(text);
   jest
     .mocked(getDocumentAsync)
     .mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri, name: 'backup.json', lastModified: 0 }] });
-  return file;
 }
 
 afterEach(() => {
@@ -110,8 +114,7 @@ describe('deleteCachedFiles', () => {
   });
 
   it("deletes the picker's copies", () => {
-    const file = new File(Paths.cache, 'DocumentPicker', 'copy.json');
-    file.create({ intermediates: true });
+    const file = createPickerCopy('{}');
 
     createExpoFiles().deleteCachedFiles();
 

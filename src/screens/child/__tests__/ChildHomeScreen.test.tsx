@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import type { NewChild } from '@/domain/schemas/child';
-import { changeAppState, getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import {
+  changeAppState,
+  getControl,
+  launchApp,
+  launchChildHome,
+  pressButton,
+  queryControl,
+  selectTab,
+} from '@test/appDriver';
 import { addChild, addClaim, addInvoice, createTestFamily } from '@test/builders';
 
 const ONE_DOLLAR_A_DAY = { startingBalanceCents: 100_000, annualRateBasisPoints: 3650 };
@@ -11,8 +19,7 @@ async function openChildHome(child: Partial<NewChild>, elapsedDayCount = 0) {
   const { platform, context, clock } = await createTestFamily();
   addChild(context, child);
   clock.advanceDays(elapsedDayCount);
-  await launchApp(platform);
-  await pressButton('Mia');
+  await launchChildHome(platform);
   return platform;
 }
 

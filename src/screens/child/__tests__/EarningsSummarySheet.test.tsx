@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { approveInvoice } from '@/services/claims';
-import { changeAppState, getControl, launchApp, pressButton, queryControl, waitUntilIdle } from '@test/appDriver';
+import {
+  changeAppState,
+  getControl,
+  launchApp,
+  launchChildHome,
+  pressButton,
+  queryControl,
+  waitUntilIdle,
+} from '@test/appDriver';
 import { addChild, addInvoice, addTransaction, buildMondayAllowance, createTestFamily } from '@test/builders';
 
 const TITLE = 'Since your last visit';
@@ -32,8 +40,7 @@ it('groups several payments of one type', async () => {
 it('appears once', async () => {
   const { platform, context } = await createTestFamily();
   addTransaction(context, addChild(context), 400);
-  await launchApp(platform);
-  await pressButton('Mia');
+  await launchChildHome(platform);
   await pressButton('Nice!');
 
   await pressButton('Switch');
@@ -56,8 +63,7 @@ it('does not appear for interest alone', async () => {
 it('appears when the allowance arrives on a profile that was left open', async () => {
   const { platform, context, clock } = await createTestFamily();
   addChild(context, buildMondayAllowance(300));
-  await launchApp(platform);
-  await pressButton('Mia');
+  await launchChildHome(platform);
 
   clock.advanceDays(7);
   await changeAppState('active');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { voidTransaction } from '@/services/ledger';
-import { getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { getControl, launchChildHome, pressButton, queryControl } from '@test/appDriver';
 import { addChild, addTransaction, createTestFamily, openAppOn } from '@test/builders';
 import { launchChildDetail } from '@test/ledgerDriver';
 
@@ -106,9 +106,7 @@ it('shows a failure to share', async () => {
 it('is read-only for a child', async () => {
   const { platform, context } = await createTestFamily();
   addChild(context, { startingBalanceCents: 1000 });
-  await launchApp(platform);
-  await pressButton('Mia');
-  await selectTab('Money');
+  await launchChildHome(platform, 'Money');
 
   await pressButton('Statement for January 2027');
 

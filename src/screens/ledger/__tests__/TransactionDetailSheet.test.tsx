@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getChild } from '@/services/children';
 import { approveInvoice } from '@/services/claims';
 import { voidTransaction } from '@/services/ledger';
-import { launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { launchChildHome, pressButton, queryControl } from '@test/appDriver';
 import { addChild, addInvoice, addTransaction, createTestFamily, openAppOn } from '@test/builders';
 import { launchChildDetail, voidLedgerRow } from '@test/ledgerDriver';
 
@@ -55,9 +55,7 @@ it('tells the parent how to undo a chore payment', async () => {
 it('is read-only for a child', async () => {
   const { platform, context } = await createTestFamily();
   addChild(context, { startingBalanceCents: 400 });
-  await launchApp(platform);
-  await pressButton('Mia');
-  await selectTab('Money');
+  await launchChildHome(platform, 'Money');
 
   await pressButton('Deposit');
 

@@ -4,13 +4,13 @@ import { confirmBackupSaved } from '@/services/backup';
 import type { ServiceContext } from '@/services/context';
 import { findFamily } from '@/services/family';
 import {
-  changeAppState,
   createPin,
   enterPin,
   enterWrongPins,
   fillField,
   getControl,
   launchApp,
+  leaveAndReopenApp,
   openParentDashboard,
   pressButton,
   queryControl,
@@ -93,8 +93,7 @@ describe('PIN Prompt', () => {
   it('closes with its typed digits when the app goes to the background', async () => {
     await enterPin('258');
 
-    await changeAppState('background');
-    await changeAppState('active');
+    await leaveAndReopenApp();
 
     expect(getControl('heading', "Who's here?")).toBeOnTheScreen();
   });
@@ -103,8 +102,7 @@ describe('PIN Prompt', () => {
     const finishVerification = suspendNextCall(platform.crypto, 'hashSha256');
     await enterPin();
 
-    await changeAppState('background');
-    await changeAppState('active');
+    await leaveAndReopenApp();
     await pressButton('Parent');
     await finishVerification();
 

@@ -2,14 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteChild } from '@/services/children';
 import { claimChore, listChildClaims } from '@/services/claims';
-import { changeAppState, getControl, launchApp, pressButton, selectOption } from '@test/appDriver';
+import { changeAppState, getControl, launchChildHome, pressButton, selectOption } from '@test/appDriver';
 import { addChild, addChore, createTestFamily } from '@test/builders';
-import type { TestPlatform } from '@test/fakes/platform';
-
-async function openChoresTab(platform: TestPlatform) {
-  await launchApp(platform);
-  await pressButton('Mia');
-}
 
 describe('with eight daily chores and three children', () => {
   async function openDailyChores() {
@@ -18,7 +12,7 @@ describe('with eight daily chores and three children', () => {
     for (let index = 0; index < 8; index += 1) {
       addChore(context, { title: `Chore ${index}`, recurrence: 'daily', startDate: '2026-12-01' });
     }
-    await openChoresTab(platform);
+    await launchChildHome(platform);
   }
 
   it("lists all of today's chores first", async () => {
@@ -41,7 +35,7 @@ it('shows three upcoming chores until See all is pressed', async () => {
   const { platform, context } = await createTestFamily();
   addChild(context);
   ['Sweep', 'Mop', 'Dust', 'Rake'].forEach((title) => addChore(context, { title, startDate: '2027-01-05' }));
-  await openChoresTab(platform);
+  await launchChildHome(platform);
   expect(screen.getAllByRole('button', { name: /^Claim/ })).toHaveLength(3);
 
   await pressButton('See all 4');
@@ -53,7 +47,7 @@ it('shows the description before a chore is claimed', async () => {
   const { platform, context } = await createTestFamily();
   addChild(context);
   addChore(context, { description: 'Once around the park.' });
-  await openChoresTab(platform);
+  await launchChildHome(platform);
 
   await pressButton('Claim Walk the dog');
 
@@ -64,7 +58,7 @@ it('claims the chosen day of a repeating chore', async () => {
   const { platform, context } = await createTestFamily();
   const childId = addChild(context);
   addChore(context, { recurrence: 'daily' });
-  await openChoresTab(platform);
+  await launchChildHome(platform);
 
   await pressButton('Claim Walk the dog, Tomorrow');
   await selectOption('Thu, Jan 7');
@@ -78,7 +72,7 @@ it('refuses a claim when the last spot was taken after the sheet opened', async 
   addChild(context);
   const leoId = addChild(context, { name: 'Leo' });
   const choreId = addChore(context);
-  await openChoresTab(platform);
+  await launchChildHome(platform);
   await pressButton('Claim Walk the dog');
   claimChore(context, leoId, { choreId, occurrenceDate: '2027-01-04' });
 
@@ -91,7 +85,7 @@ it('shows a chore as overdue when the app returns the next day', async () => {
   const { platform, context, clock } = await createTestFamily();
   addChild(context);
   addChore(context);
-  await openChoresTab(platform);
+  await launchChildHome(platform);
 
   clock.advanceDays(1);
   await changeAppState('active');
@@ -107,7 +101,7 @@ it("does not offer a deleted sibling's chore", async () => {
   addChore(context, { assignmentMode: 'specific', assignees: [leoId] });
   deleteChild(context, leoId);
 
-  await openChoresTab(platform);
+  await launchChildHome(platform);
 
   expect(getControl('heading', 'No chores right now')).toBeOnTheScreen();
 });

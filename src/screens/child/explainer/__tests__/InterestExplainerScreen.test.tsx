@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { getControl, launchApp, pressButton, selectOption, selectTab } from '@test/appDriver';
+import { getControl, launchChildHome, pressButton, selectOption } from '@test/appDriver';
 import { addChild, createTestFamily } from '@test/builders';
 
 /** Mia's rate is 10%. */
 async function openStep(stepNumber: number, startingBalanceCents = 20_000) {
   const { platform, context } = await createTestFamily();
   addChild(context, { startingBalanceCents, annualRateBasisPoints: 1000 });
-  await launchApp(platform);
-  await pressButton('Mia');
-  await selectTab('Grow');
+  await launchChildHome(platform, 'Grow');
   await pressButton(/How does interest work/);
   for (let currentStep = 1; currentStep < stepNumber; currentStep += 1) {
     await pressButton('Next');

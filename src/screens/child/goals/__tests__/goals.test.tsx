@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_OPEN_GOALS } from '@/domain/goals';
 import type { NewChild } from '@/domain/schemas/child';
-import type { Platform } from '@/platform/types';
 import { createGoal, declinePurchase, getGoal, requestPurchase } from '@/services/goals';
-import { fillField, getControl, launchApp, pressButton, queryControl, selectTab } from '@test/appDriver';
+import { fillField, getControl, launchChildHome, pressButton, queryControl } from '@test/appDriver';
 import { addChild, addChore, buildMondayAllowance, createTestFamily } from '@test/builders';
 
 /** Mia has 20.00 and saves for a kite. */
@@ -15,12 +14,6 @@ async function createFamilyWithGoal(priceCents: number, childOverrides?: Partial
   return { platform, context, childId, goalId };
 }
 
-async function openMoneyTab(platform: Platform) {
-  await launchApp(platform);
-  await pressButton('Mia');
-  await selectTab('Money');
-}
-
 describe('progress', () => {
   it('shows when allowance and interest reach the price', async () => {
     const { platform } = await createFamilyWithGoal(6000, {
@@ -28,7 +21,7 @@ describe('progress', () => {
       ...buildMondayAllowance(500),
     });
 
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     expect(screen.getByText('Ready in 8 weeks, on Mar 1, 2027')).toBeOnTheScreen();
   });
@@ -37,7 +30,7 @@ describe('progress', () => {
     const { platform, context } = await createFamilyWithGoal(5000);
     addChore(context, { rewardCents: 250 });
 
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     expect(getControl('button', 'Kite')).toHaveAccessibleName('Kite, $30.00 to go · about 12 chores');
   });
@@ -45,7 +38,7 @@ describe('progress', () => {
   it('suggests chores when saving alone never reaches the price', async () => {
     const { platform } = await createFamilyWithGoal(5000);
 
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     expect(screen.getByText('Every chore brings it closer')).toBeOnTheScreen();
   });
@@ -54,7 +47,7 @@ describe('progress', () => {
 describe('editing', () => {
   it('adds a goal', async () => {
     const { platform } = await createFamilyWithGoal(5000);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     await pressButton('Add a goal');
     await fillField("I'm saving for", 'Bike');
@@ -66,7 +59,7 @@ describe('editing', () => {
 
   it('names the missing fields', async () => {
     const { platform } = await createFamilyWithGoal(5000);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     await pressButton('Add a goal');
     await pressButton('Save');
@@ -81,14 +74,14 @@ describe('editing', () => {
       createGoal(context, childId, { name: 'Book', emoji: '📚', priceCents: 5000 });
     }
 
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     expect(queryControl('button', 'Add a goal')).not.toBeOnTheScreen();
   });
 
   it('changes the price', async () => {
     const { platform } = await createFamilyWithGoal(5000);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     await pressButton('Kite');
     await fillField('Price', '22,50');
@@ -99,7 +92,7 @@ describe('editing', () => {
 
   it('removes an edited goal without asking to discard the edit', async () => {
     const { platform } = await createFamilyWithGoal(5000);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
     await pressButton('Kite');
     await fillField('Price', '1');
 
@@ -112,7 +105,7 @@ describe('editing', () => {
   it('warns that saving cancels a pending request', async () => {
     const { platform, context, goalId } = await createFamilyWithGoal(2000);
     requestPurchase(context, goalId);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     await pressButton('Kite');
 
@@ -124,14 +117,14 @@ describe('purchase request', () => {
   it('is not offered one cent short of the price', async () => {
     const { platform } = await createFamilyWithGoal(2001);
 
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     expect(queryControl('button', 'Ask to buy Kite')).not.toBeOnTheScreen();
   });
 
   it('waits for a parent once sent', async () => {
     const { platform } = await createFamilyWithGoal(2000);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     await pressButton('Ask to buy Kite');
 
@@ -141,7 +134,7 @@ describe('purchase request', () => {
   it('can be cancelled', async () => {
     const { platform, context, goalId } = await createFamilyWithGoal(2000);
     requestPurchase(context, goalId);
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     await pressButton('Keep saving instead');
 
@@ -153,7 +146,7 @@ describe('purchase request', () => {
     requestPurchase(context, goalId);
     declinePurchase(context, goalId, 'Wait for spring');
 
-    await openMoneyTab(platform);
+    await launchChildHome(platform, 'Money');
 
     expect(screen.getByText('Not right now: “Wait for spring”')).toBeOnTheScreen();
   });

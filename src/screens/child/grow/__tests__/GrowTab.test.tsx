@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MAX_BALANCE_CENTS } from '@/domain/money';
 import { HORIZON_MONTH_STOPS } from '@/domain/projection';
 import type { NewChild } from '@/domain/schemas/child';
-import { getControl, launchApp, pressButton, selectTab, waitUntilIdle } from '@test/appDriver';
+import { getControl, launchChildHome, waitUntilIdle } from '@test/appDriver';
 import { addChild, buildMondayAllowance, createTestFamily } from '@test/builders';
 import { adjustHorizon, getHorizonSlider } from '@test/horizonSlider';
 
@@ -12,9 +12,7 @@ import { adjustHorizon, getHorizonSlider } from '@test/horizonSlider';
 async function openGrowTab(overrides?: Partial<NewChild>) {
   const { platform, context } = await createTestFamily();
   addChild(context, { startingBalanceCents: 10_000, annualRateBasisPoints: 1000, ...overrides });
-  await launchApp(platform);
-  await pressButton('Mia');
-  await selectTab('Grow');
+  await launchChildHome(platform, 'Grow');
   return platform;
 }
 

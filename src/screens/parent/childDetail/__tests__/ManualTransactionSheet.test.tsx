@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, getControl, pressButton, waitUntilIdle } from '@test/appDriver';
 import { addChild, createTestFamily, listLedgerRows } from '@test/builders';
-import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import { failDatabaseWrites } from '@test/databaseFailures';
 import type { TestPlatformOptions } from '@test/fakes/platform';
 import { enterAmount, launchChildDetail, listLedgerRowNames } from '@test/ledgerDriver';
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listChildren } from '@/services/children';
 import { fillField, getControl, launchApp, openParentDashboard, pressButton, selectOption } from '@test/appDriver';
 import { addChild, createTestFamily } from '@test/builders';
-import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import { failDatabaseWrites } from '@test/databaseFailures';
 
 /** The family already has Mia, a pink fox. */
 async function openAddChild() {

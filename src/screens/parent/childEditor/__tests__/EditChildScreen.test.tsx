@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listChildren } from '@/services/children';
 import { enterPin, fillField, getControl, pressButton, selectOption } from '@test/appDriver';
 import { addChild, createTestFamily } from '@test/builders';
-import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import { failDatabaseWrites } from '@test/databaseFailures';
 import type { TestPlatformOptions } from '@test/fakes/platform';
 import { launchChildDetail } from '@test/ledgerDriver';
 

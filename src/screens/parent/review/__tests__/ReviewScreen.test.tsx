@@ -23,7 +23,7 @@ import {
   createTestFamily,
   listLedgerRows,
 } from '@test/builders';
-import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import { failDatabaseWrites } from '@test/databaseFailures';
 import type { TestPlatform } from '@test/fakes/platform';
 
 async function openReview(platform: TestPlatform) {

@@ -15,7 +15,7 @@ import {
   selectOption,
 } from '@test/appDriver';
 import { addChild, createTestFamily, TEST_PIN } from '@test/builders';
-import { failDatabaseWrites } from '@test/failDatabaseWrites';
+import { failDatabaseWrites } from '@test/databaseFailures';
 import type { TestPlatform } from '@test/fakes/platform';
 
 let platform: TestPlatform;
