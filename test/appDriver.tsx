@@ -122,6 +122,12 @@ export async function openParentDashboard() {
   await enterPin();
 }
 
+export async function launchChoreCalendar(platform: Platform) {
+  await launchApp(platform);
+  await openParentDashboard();
+  await pressButton('Chores');
+}
+
 /** Starts from Profile Picker. */
 export async function openSettings() {
   await openParentDashboard();

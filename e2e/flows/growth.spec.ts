@@ -2,7 +2,7 @@ import { getControl, getVisibleText, openScenario, pressButton, selectTab } from
 import { dragSlider } from '../dragSlider';
 import { expect, test } from '../fixtures';
 
-test('the projection follows the slider and a finger on the chart', async ({ page, checkAccessibility }) => {
+test('the projection follows the slider and a drag on the chart', async ({ page, checkAccessibility }) => {
   await openScenario(page, 'first-day');
   await pressButton(page, 'Mia');
   await selectTab(page, 'Grow');

@@ -65,7 +65,7 @@ it('check 5: shows the reason for a rejected invoice, pays nothing and allows re
   expect(getClaim(context, claimId).state).toBe('invoiced');
 });
 
-it('check 6: hides a chore with one spot from a sibling once it is claimed', async () => {
+it('check 6: hides a chore with maxClaims 1 from a sibling once it is claimed', async () => {
   const { platform, context } = await createTestFamily();
   addChild(context);
   addChild(context, { name: 'Leo' });

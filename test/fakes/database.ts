@@ -112,7 +112,9 @@ export function createFakeDatabase(): FakeDatabase {
         while (statement.step()) {
           const values = statement.get();
           const row: Record<string, unknown> = {};
-          columnNames.forEach((columnName, index) => (row[columnName] = values[index]));
+          columnNames.forEach((columnName, index) => {
+            row[columnName] = values[index];
+          });
           rows.push(row as Row);
         }
         return rows;

@@ -70,7 +70,7 @@ describe('random sequences of use cases, clock changes, restarts and backups', (
       if (process.env.RELIABILITY_RUNS) {
         console.info('Executed steps by label:', Object.fromEntries(coverage));
       }
-      // The property would also hold for sequences that never get far, so every outcome must have occurred.
+      // The property would also hold if most commands were skipped, so every outcome must have occurred.
       const expectedLabels = [...COMMANDS.map(({ name }) => name), ...REFUSAL_CODES, ...Object.keys(STATE_PREDICATES)];
       expect(expectedLabels.filter((label) => !coverage.has(label))).toEqual([]);
     },

@@ -47,7 +47,7 @@ describe('interest', () => {
 });
 
 describe('allowance', () => {
-  const saver = { balanceCents: 2000, annualRateBasisPoints: 1000, ...buildMondayAllowance(500) };
+  const account = { balanceCents: 2000, annualRateBasisPoints: 1000, ...buildMondayAllowance(500) };
 
   it('earns interest on the day that it is paid', () => {
     const { postings } = accrueFromJanuary4({
@@ -74,14 +74,14 @@ describe('allowance', () => {
   });
 
   it('skips nothing when exactly 24 payments are due', () => {
-    expect(accrueFromJanuary4({ ...saver, today: '2027-06-21' })).toMatchObject({
+    expect(accrueFromJanuary4({ ...account, today: '2027-06-21' })).toMatchObject({
       balanceCents: 14_362,
       skippedAllowanceCount: 0,
     });
   });
 
   it('pays the newest 24 of 40 due payments', () => {
-    const result = accrueFromJanuary4({ ...saver, today: '2027-10-11' });
+    const result = accrueFromJanuary4({ ...account, today: '2027-10-11' });
 
     const allowances = result.postings.filter((posting) => posting.type === 'allowance');
     expect(allowances).toHaveLength(24);

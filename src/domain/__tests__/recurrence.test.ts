@@ -44,14 +44,14 @@ describe('listOccurrenceDates', () => {
 });
 
 it('numbers occurrences as a day-by-day count from the start date does', () => {
-  const scenarios = fc.record({
+  const scenarioArbitrary = fc.record({
     recurrence: fc.constantFrom(...RECURRENCES),
     weekdays: fc.uniqueArray(fc.nat(6), { minLength: 1 }),
     startOffset: fc.nat(430),
     fromOffset: fc.nat(800),
   });
 
-  const property = fc.property(scenarios, ({ recurrence, weekdays, startOffset, fromOffset }) => {
+  const property = fc.property(scenarioArbitrary, ({ recurrence, weekdays, startOffset, fromOffset }) => {
     const startDay = parseDay('2027-01-01') + startOffset;
     const fromDay = parseDay('2027-01-01') + fromOffset;
     const toDay = fromDay + 45;

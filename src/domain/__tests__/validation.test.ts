@@ -36,6 +36,7 @@ it.each<[string, string, TableName, string, object]>([
   ['purchases', 'an open goal with a withdrawal', 'goals', 'goal-purchased', { state: 'saving' }],
   ['accrual_dates', 'interest after lastAccrualDate', 'transactions', 'mia-8', { occurredOn: '2027-01-06' }],
   ['accrual_dates', 'an allowance after lastAllowanceDate', 'transactions', 'mia-5', { occurredOn: '2027-01-07' }],
+  ['allowance_dates', 'an unprocessed lastAllowanceDate', 'children', 'mia', { lastAllowanceDate: '2027-01-07' }],
 ])('reports %s for %s', (invariant, _, tableName, rowId, changes) => {
   const { tables } = readBackupV1();
   const rows = tables[tableName].map((row) => (row.id === rowId ? { ...row, ...changes } : row));

@@ -134,7 +134,9 @@ describe('refusals', () => {
 });
 
 it('accepts a file of exactly 100 MB', async () => {
-  await expect(importText(BACKUP_V1_TEXT, 100_000_000)).resolves.toBeUndefined();
+  await importText(BACKUP_V1_TEXT, 100_000_000);
+
+  expect(selectFamilyTables(context.database)).toEqual(readBackupV1().tables);
 });
 
 it('returns null when the picker is cancelled', async () => {

@@ -29,17 +29,33 @@ describe('createChild', () => {
 });
 
 describe('deleteChild', () => {
-  it('clears the invoice of an only assignee, flags the chore and offers it to nobody', async () => {
-    const { context } = await createTestFamily();
-    const childId = addChild(context);
-    const siblingId = addChild(context, { name: 'Leo' });
-    const { choreId } = addInvoice(context, childId, { assignmentMode: 'specific', assignees: [childId] });
+  describe("for a chore's only assignee", () => {
+    async function deleteOnlyAssignee() {
+      const { context } = await createTestFamily();
+      const childId = addChild(context);
+      const siblingId = addChild(context, { name: 'Leo' });
+      const { choreId } = addInvoice(context, childId, { assignmentMode: 'specific', assignees: [childId] });
+      deleteChild(context, childId);
+      return { context, siblingId, choreId };
+    }
 
-    deleteChild(context, childId);
+    it('removes the invoice from review', async () => {
+      const { context } = await deleteOnlyAssignee();
 
-    expect(getReviewQueue(context).invoices).toEqual([]);
-    expect(listUnassignedChores(context)).toMatchObject([{ id: choreId }]);
-    expect(listClaimableOccurrences(context, siblingId)).toEqual([]);
+      expect(getReviewQueue(context).invoices).toEqual([]);
+    });
+
+    it('lists the chore as unassigned', async () => {
+      const { context, choreId } = await deleteOnlyAssignee();
+
+      expect(listUnassignedChores(context)).toMatchObject([{ id: choreId }]);
+    });
+
+    it('does not offer the chore to a sibling', async () => {
+      const { context, siblingId } = await deleteOnlyAssignee();
+
+      expect(listClaimableOccurrences(context, siblingId)).toEqual([]);
+    });
   });
 
   it("removes every reference to the child and keeps the siblings' rows", async () => {

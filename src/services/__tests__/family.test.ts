@@ -15,14 +15,20 @@ describe.each([
   ['createFamily', (context: ServiceContext) => createFamily(context, NEW_FAMILY, '1357')],
   ['restoreFamily', (context: ServiceContext) => restoreFamily(context, readBackupV1(), '1357')],
 ])('%s', (_, completeFirstRun) => {
-  it('stores the family and overwrites the secret of an earlier install', async () => {
-    const platform = createTestPlatform();
-    const context = createServiceContext(platform);
-    await setPin(context, '9999');
+  it('stores the family', async () => {
+    const context = createServiceContext(createTestPlatform());
 
     await completeFirstRun(context);
 
     expect(findFamily(context)?.currencySymbol).toBe('€');
+  });
+
+  it('overwrites the secret of an earlier install', async () => {
+    const context = createServiceContext(createTestPlatform());
+    await setPin(context, '9999');
+
+    await completeFirstRun(context);
+
     expect(await verifyPin(context, '1357')).toMatchObject({ isAccepted: true });
   });
 

@@ -45,7 +45,7 @@ describe('deposits and withdrawals', () => {
 });
 
 describe('voidTransaction', () => {
-  it('posts the opposite amount today and marks the original', () => {
+  it('posts the opposite amount today', () => {
     const depositId = addTransaction(context, childId, 400);
     clock.advanceDays(2);
 
@@ -55,6 +55,14 @@ describe('voidTransaction', () => {
       ['2027-01-04', 'deposit', 400],
       ['2027-01-06', 'void', -400],
     ]);
+  });
+
+  it('marks the original with the date of the void', () => {
+    const depositId = addTransaction(context, childId, 400);
+    clock.advanceDays(2);
+
+    voidTransaction(context, depositId);
+
     expect(getLedgerEntry(context, depositId).voidedOn).toBe('2027-01-06');
   });
 

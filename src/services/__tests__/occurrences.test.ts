@@ -94,7 +94,9 @@ describe('claim limits', () => {
     const { choreId, claimId } = addClaim(context, miaId);
     cancelClaim(context, claimId, 'child');
 
-    expect(claimChore(context, miaId, { choreId, occurrenceDate: TODAY })).not.toBe(claimId);
+    const newClaimId = claimChore(context, miaId, { choreId, occurrenceDate: TODAY });
+
+    expect([claimId, newClaimId].map((id) => getClaim(context, id).state)).toEqual(['cancelled', 'claimed']);
   });
 });
 

@@ -16,35 +16,42 @@ import { getStatement } from '../statements';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 30 };
 
-const allowanceAmounts = fc.integer({ min: 1, max: 2000 });
-const allowances = fc.oneof(
+const allowanceAmountArbitrary = fc.integer({ min: 1, max: 2000 });
+const allowanceArbitrary = fc.oneof(
   fc.constant({ allowanceFreq: 'none' as const }),
   fc.record({
     allowanceFreq: fc.constant('weekly' as const),
     allowanceDay: fc.nat(6),
-    allowanceAmountCents: allowanceAmounts,
+    allowanceAmountCents: allowanceAmountArbitrary,
   }),
   fc.record({
     allowanceFreq: fc.constant('monthly' as const),
     allowanceDay: fc.integer({ min: 1, max: 28 }),
-    allowanceAmountCents: allowanceAmounts,
+    allowanceAmountCents: allowanceAmountArbitrary,
   }),
 );
 /** Each precedes a daylight saving change in the United States or Chile, a new year or a leap day. */
-const startDates = fc.constantFrom('2027-03-10', '2027-03-31', '2027-09-01', '2027-11-03', '2027-12-28', '2028-02-25');
+const startDateArbitrary = fc.constantFrom(
+  '2027-03-10',
+  '2027-03-31',
+  '2027-09-01',
+  '2027-11-03',
+  '2027-12-28',
+  '2028-02-25',
+);
 
-function generateSavers(maxBalanceCents: number) {
+function createScenarioArbitrary(maxBalanceCents: number) {
   return fc.record({
-    startDate: startDates,
-    allowance: allowances,
+    startDate: startDateArbitrary,
+    allowance: allowanceArbitrary,
     startingBalanceCents: fc.integer({ min: 300, max: maxBalanceCents }),
     annualRateBasisPoints: fc.oneof(fc.integer({ min: 200, max: 1000 }), fc.integer({ min: 200, max: 10_000 })),
   });
 }
 
-type Saver = Partial<NewChild> & { startDate: string; allowance: Partial<NewChild> };
+type Scenario = Partial<NewChild> & { startDate: string; allowance: Partial<NewChild> };
 
-async function createSaver({ startDate, allowance, ...account }: Saver) {
+async function startScenario({ startDate, allowance, ...account }: Scenario) {
   const { context, clock, platform } = await createTestFamily({ now: new Date(`${startDate}T12:00:00`) });
   const childId = addChild(context, { ...account, ...allowance });
 
@@ -58,8 +65,8 @@ async function createSaver({ startDate, allowance, ...account }: Saver) {
   return { context, platform, childId, openAppAfter };
 }
 
-async function getLedgerAfterGaps(saver: Saver, gapsDays: number[]) {
-  const { context, childId, openAppAfter } = await createSaver(saver);
+async function getLedgerAfterGaps(scenario: Scenario, gapsDays: number[]) {
+  const { context, childId, openAppAfter } = await startScenario(scenario);
   gapsDays.forEach((gapDays) => openAppAfter(gapDays));
   const { family, children, snapshots } = selectFamilyTables(context.database);
   return { family, children, snapshots, rows: listLedgerRows(context, childId) };
@@ -67,20 +74,24 @@ async function getLedgerAfterGaps(saver: Saver, gapsDays: number[]) {
 
 it('writes the same ledger however often the app is opened', async () => {
   // At most 168 days, which hold 24 weekly payments.
-  const gaps = fc.array(fc.nat(14), { minLength: 2, maxLength: 12 });
+  const gapsArbitrary = fc.array(fc.nat(14), { minLength: 2, maxLength: 12 });
 
-  const property = fc.asyncProperty(generateSavers(9_999_999_999), gaps, async (saver, gapsDays) => {
-    const totalDays = gapsDays.reduce((total, gapDays) => total + gapDays);
+  const property = fc.asyncProperty(
+    createScenarioArbitrary(9_999_999_999),
+    gapsArbitrary,
+    async (scenario, gapsDays) => {
+      const totalDays = gapsDays.reduce((total, gapDays) => total + gapDays);
 
-    expect(await getLedgerAfterGaps(saver, gapsDays)).toEqual(await getLedgerAfterGaps(saver, [totalDays]));
-  });
+      expect(await getLedgerAfterGaps(scenario, gapsDays)).toEqual(await getLedgerAfterGaps(scenario, [totalDays]));
+    },
+  );
 
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
 it('writes nothing in a second pass on the same day', async () => {
-  const property = fc.asyncProperty(generateSavers(100_000), fc.nat(400), async (saver, gapDays) => {
-    const { platform, openAppAfter } = await createSaver(saver);
+  const property = fc.asyncProperty(createScenarioArbitrary(100_000), fc.nat(400), async (scenario, gapDays) => {
+    const { platform, openAppAfter } = await startScenario(scenario);
     openAppAfter(gapDays);
     const statements: string[] = [];
     platform.database.setStatementHook((source) => statements.push(source));
@@ -95,11 +106,11 @@ it('writes nothing in a second pass on the same day', async () => {
 
 it('estimates the date on which daily launches reach a goal, also with the clock behind', async () => {
   const property = fc.asyncProperty(
-    generateSavers(100_000),
+    createScenarioArbitrary(100_000),
     fc.nat(5),
     fc.integer({ min: 1, max: 45 }),
-    async (saver, behindDays, dayCount) => {
-      const { context, openAppAfter } = await createSaver(saver);
+    async (scenario, behindDays, dayCount) => {
+      const { context, openAppAfter } = await startScenario(scenario);
       openAppAfter(3);
       const input = getAccrualInput(context, openAppAfter(-behindDays));
       const days = [{ balanceCents: input.balanceCents, date: input.today }];
@@ -118,8 +129,8 @@ it('estimates the date on which daily launches reach a goal, also with the clock
 });
 
 it('estimates the day on which daily launches post the next cent, also with the clock behind', async () => {
-  const property = fc.asyncProperty(generateSavers(1500), fc.nat(5), async (saver, behindDays) => {
-    const { context, childId, openAppAfter } = await createSaver(saver);
+  const property = fc.asyncProperty(createScenarioArbitrary(1500), fc.nat(5), async (scenario, behindDays) => {
+    const { context, childId, openAppAfter } = await startScenario(scenario);
     openAppAfter(3);
     const estimate = estimateNextCent(getAccrualInput(context, openAppAfter(-behindDays)));
     const { allTimeCents } = getInterestTotals(context, childId);
@@ -138,14 +149,18 @@ it('estimates the day on which daily launches post the next cent, also with the 
 
 it('opens each statement at the previous closing balance and closes the last at the balance', async () => {
   // Ten of the largest withdrawals fit in the smallest starting balance.
-  const amounts = fc.oneof(fc.integer({ min: -30, max: -1 }), fc.integer({ min: 1, max: 5000 }));
-  const step = fc.record({ gapDays: fc.integer({ min: -20, max: 40 }), amountCents: amounts, isVoided: fc.boolean() });
+  const amountArbitrary = fc.oneof(fc.integer({ min: -30, max: -1 }), fc.integer({ min: 1, max: 5000 }));
+  const stepArbitrary = fc.record({
+    gapDays: fc.integer({ min: -20, max: 40 }),
+    amountCents: amountArbitrary,
+    isVoided: fc.boolean(),
+  });
 
   const property = fc.asyncProperty(
-    generateSavers(100_000),
-    fc.array(step, { maxLength: 10 }),
-    async (saver, steps) => {
-      const { context, childId, openAppAfter } = await createSaver(saver);
+    createScenarioArbitrary(100_000),
+    fc.array(stepArbitrary, { maxLength: 10 }),
+    async (scenario, steps) => {
+      const { context, childId, openAppAfter } = await startScenario(scenario);
       for (const { gapDays, amountCents, isVoided } of steps) {
         const transactionId = addTransaction(context, childId, amountCents);
         openAppAfter(gapDays);

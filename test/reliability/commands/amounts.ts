@@ -4,7 +4,7 @@ import { MAX_BALANCE_CENTS } from '../model/accrual';
 
 const MAX_AMOUNT_CENTS = Number(MAX_BALANCE_CENTS);
 
-/** Mostly everyday amounts, with some near the maximum balance and some invalid. */
+/** Mostly small amounts, with some near the maximum balance and some invalid. */
 export const amountCentsArbitrary = fc.oneof(
   { weight: 16, arbitrary: fc.integer({ min: 1, max: 5000 }) },
   { weight: 1, arbitrary: fc.integer({ min: 1, max: MAX_AMOUNT_CENTS }) },

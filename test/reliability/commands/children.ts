@@ -10,7 +10,7 @@ import { addChild } from '../../builders';
 import * as rules from '../model/children';
 import type { ChildTerms } from '../model/state';
 
-/** A small family makes commands meet on the same child. */
+/** A low limit makes several commands target the same child. */
 const MAX_CHILD_COUNT = 3;
 
 const rateArbitrary = fc.oneof(

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { Model } from '../model/state';
 
-/** Stands for a row that was deleted while a screen still showed it. */
+/** Represents a row that was deleted while a screen still showed it. */
 export const MISSING_ID = 'missing-id';
 
 /** Commands are generated before any row exists, so each carries a selector that finds its target when it runs. */

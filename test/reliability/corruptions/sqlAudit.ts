@@ -1,6 +1,6 @@
 import type { Database } from '@/platform/types';
 
-/** Each query selects the rows that break one rule. */
+/** Each query selects the rows that violate one invariant. */
 const AUDIT_QUERIES = {
   'a balance is the sum of its ledger': `
     SELECT 1 FROM children
@@ -25,9 +25,9 @@ const AUDIT_QUERIES = {
     SELECT value FROM chores, json_each(assignees) EXCEPT SELECT id FROM children`,
 };
 
-/** Import relies on `validateLedger`, so only a separate check can show what that function lets through. */
+/** Import relies on `validateLedger`, so only an independent check detects invalid rows that it accepts. */
 export function listAuditViolations(database: Database): string[] {
   return Object.entries(AUDIT_QUERIES)
     .filter(([, source]) => database.getFirstSync(source, []) !== null)
-    .map(([rule]) => rule);
+    .map(([invariant]) => invariant);
 }

@@ -40,7 +40,7 @@ async function runWithFailure(database: FakeDatabase, failureIndex: number, call
 
 /**
  * Fails each SQL statement of `call` in turn, including BEGIN and COMMIT, and expects an error and an unchanged
- * database each time. The last attempt meets no failure and must succeed, as the user's retry would.
+ * database each time. The last attempt has no injected failure and must succeed, like a user's retry.
  */
 export async function expectAtomicCall(database: FakeDatabase, call: () => unknown): Promise<void> {
   const expectedDump = dumpDatabase(database);

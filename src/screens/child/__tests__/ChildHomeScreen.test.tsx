@@ -99,6 +99,7 @@ describe('Money tab', () => {
 
     await pressButton(/\+\$10\.00/);
 
+    expect(getControl('group', 'Date, Jan 4, 2027')).toBeOnTheScreen();
     expect(queryControl('button', /^Void/)).not.toBeOnTheScreen();
   });
 });

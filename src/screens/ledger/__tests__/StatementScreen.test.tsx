@@ -22,7 +22,7 @@ function expectRows(...rowNames: string[]) {
   rowNames.forEach((name) => expect(screen.getByRole('group', { name })).toBeOnTheScreen());
 }
 
-it('adds up in a month with voids', async () => {
+it('reconciles the opening and closing balances in a month with voids', async () => {
   await openMarchStatement();
 
   expectRows('Started with, $9.00', 'Money in, +$4.00', 'Money out, −$3.00', 'Balance now, $10.00');

@@ -67,7 +67,7 @@ it('claims the chosen day of a repeating chore', async () => {
   expect(listChildClaims(context, childId)).toMatchObject([{ occurrenceDate: '2027-01-07' }]);
 });
 
-it('refuses a claim when the last spot was taken after the sheet opened', async () => {
+it('refuses a claim when maxClaims was reached after the sheet opened', async () => {
   const { platform, context } = await createTestFamily();
   addChild(context);
   const leoId = addChild(context, { name: 'Leo' });

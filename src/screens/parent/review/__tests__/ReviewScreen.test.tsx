@@ -68,12 +68,20 @@ describe('invoices', () => {
     expect(screen.getByText('Paid $2.50 to Mia')).toBeOnTheScreen();
   });
 
-  it('shows and pays the invoiced amount after the reward is edited', async () => {
+  it('shows the invoiced amount after the reward is edited', async () => {
+    const { platform, context } = await createTestFamily();
+    updateChore(context, addInvoice(context, addChild(context)).choreId, { rewardCents: 100 });
+
+    await openReview(platform);
+
+    expect(screen.getByText('$2.50')).toBeOnTheScreen();
+  });
+
+  it('pays the invoiced amount after the reward is edited', async () => {
     const { platform, context } = await createTestFamily();
     const childId = addChild(context);
     updateChore(context, addInvoice(context, childId).choreId, { rewardCents: 100 });
     await openReview(platform);
-    expect(screen.getByText('$2.50')).toBeOnTheScreen();
 
     await pressButton('Approve Walk the dog for Mia');
 
