@@ -62,13 +62,13 @@ export function countRemainingClaims({ chore, claims }: Occurrence): number {
   return Math.max(chore.maxClaims - claims.length, 0);
 }
 
-/** Prefers the claim dated `date`. A one-time chore also holds claims from other dates if it moved or used to repeat. */
+/** Prefers the claim dated `date`. A one-time chore that moved or used to repeat also has other dates' claims. */
 export function findChildClaim({ claims, date }: Occurrence, childId: string): OccurrenceClaim | undefined {
   const childClaims = claims.filter((claim) => claim.childId === childId);
   return childClaims.find((claim) => claim.occurrenceDate === date) ?? childClaims[0];
 }
 
-/** Returns the chore's reward or, once `maxClaims` is reached, any invoiced amount, which reward edits do not change. */
+/** Returns the reward or, once `maxClaims` is reached, any invoiced amount, which reward edits do not change. */
 export function getOccurrenceRewardCents(occurrence: Occurrence): number {
   const { chore, claims } = occurrence;
   if (countRemainingClaims(occurrence) > 0) {

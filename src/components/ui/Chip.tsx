@@ -21,7 +21,6 @@ export function Chip({
   role = 'radio',
   equalWidth = false,
   className,
-
   ...pressableProps
 }: ChipProps): ReactElement {
   return (

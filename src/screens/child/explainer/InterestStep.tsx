@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type InterestLesson, projectYearInterestCents, projectYearEndBalanceCents } from '@/domain/interestLesson';
+import { type InterestLesson, projectYearEndBalanceCents, projectYearInterestCents } from '@/domain/interestLesson';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { GrowthScene } from './GrowthScene';
