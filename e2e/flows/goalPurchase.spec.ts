@@ -31,6 +31,7 @@ test('a child creates a goal and a parent approves its purchase', async ({ page,
   await openParentDashboard(page);
   await pressButton(page, /Review Invoices/);
   await pressButton(page, 'Approve Puzzle for Mia');
+  await pressButton(page, 'Withdraw $7.50');
   await expect(getVisibleText(page, 'All caught up')).toBeVisible();
   await pressButton(page, 'Back');
 
@@ -39,5 +40,5 @@ test('a child creates a goal and a parent approves its purchase', async ({ page,
   await selectTab(page, 'Money');
   await expect(getVisibleText(page, '$2.50')).toBeVisible();
   await expect(getControl(page, 'button', 'Puzzle, −$7.50')).toBeVisible();
-  await expect(getVisibleText(page, 'What would you love to save for?')).toBeVisible();
+  await expect(getVisibleText(page, 'Puzzle is yours!')).toBeVisible();
 });

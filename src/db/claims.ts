@@ -40,6 +40,14 @@ export function selectInvoicedClaims(database: Database): ClaimDetails[] {
   );
 }
 
+export function selectRejectedClaims(database: Database): ClaimDetails[] {
+  // Listing the children lets SQLite use claims_by_child instead of scanning every claim.
+  return database.getAllSync<ClaimDetails>(
+    `${SELECT_CLAIM_DETAILS} WHERE childId IN (SELECT id FROM children) AND state = 'rejected' ORDER BY decidedAt`,
+    [],
+  );
+}
+
 export function selectOpenClaims(database: Database, childId: string): ClaimDetails[] {
   return database.getAllSync<ClaimDetails>(
     `${SELECT_CLAIM_DETAILS} WHERE childId = ? AND state IN ('claimed', 'invoiced', 'rejected')

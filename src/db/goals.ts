@@ -1,4 +1,4 @@
-import type { Goal } from '@/domain/types';
+import type { Goal, LocalDate } from '@/domain/types';
 import type { Database } from '@/platform/types';
 
 import type { Table } from './sql';
@@ -15,6 +15,14 @@ export function selectOpenGoals(database: Database, childId: string): Goal[] {
 
 export function selectRequestedGoals(database: Database): Goal[] {
   return database.getAllSync<Goal>(`SELECT * FROM goals WHERE state = 'requested' ORDER BY rowid`, []);
+}
+
+export function selectGoalsPurchasedSince(database: Database, childId: string, fromDate: LocalDate): Goal[] {
+  return database.getAllSync<Goal>(
+    `SELECT goals.* FROM goals JOIN transactions ON transactions.id = goals.transactionId
+     WHERE goals.childId = ? AND occurredOn >= ? ORDER BY sequence DESC`,
+    [childId, fromDate],
+  );
 }
 
 export function deleteGoalRow(database: Database, goalId: string): void {

@@ -1,13 +1,16 @@
 import type { Chore } from './types';
 
-export type ChoreSuggestion = Pick<Chore, 'title' | 'description' | 'emoji' | 'rewardCents' | 'recurrence'>;
+export type ChoreSuggestion = Pick<
+  Chore,
+  'title' | 'description' | 'emoji' | 'rewardCents' | 'recurrence' | 'maxClaims'
+>;
 
-/** Each `key` names the suggestion's translated title and description. */
+/** Each `key` names the suggestion's translated title and description. `isPerChild` gives each child a spot. */
 export const CHORE_SUGGESTIONS = [
-  { key: 'makeBed', emoji: '🛏️', rewardCents: 25, recurrence: 'daily' },
+  { key: 'makeBed', emoji: '🛏️', rewardCents: 25, recurrence: 'daily', isPerChild: true },
   { key: 'loadDishwasher', emoji: '🍽️', rewardCents: 100, recurrence: 'daily' },
   { key: 'walkDog', emoji: '🐕', rewardCents: 150, recurrence: 'daily' },
-  { key: 'tidyToys', emoji: '🧸', rewardCents: 50, recurrence: 'daily' },
+  { key: 'tidyToys', emoji: '🧸', rewardCents: 50, recurrence: 'daily', isPerChild: true },
   { key: 'takeOutTrash', emoji: '🗑️', rewardCents: 100, recurrence: 'weekly' },
   { key: 'waterPlants', emoji: '🌱', rewardCents: 100, recurrence: 'weekly' },
   { key: 'foldLaundry', emoji: '🧺', rewardCents: 200, recurrence: 'weekly' },

@@ -5,17 +5,24 @@ import { countDaysBetween } from './dates';
 
 const MAX_FORECAST_DAYS = 3650;
 
+interface ForecastDay {
+  /** Days from today; 1 means tomorrow. */
+  dayCount: number;
+  /** The interest credited on that day. */
+  interestCents: number;
+}
+
 /**
- * Returns the days from today until `isReached` first holds, or `null` beyond 3,650 days. `isReached` receives the
- * balance that the app would show on each day if opened daily, and the interest credited since the day before.
+ * Returns the first day on which `isReached` holds, or `null` beyond 3,650 days. `isReached` receives the balance that
+ * the app would show on each day if opened daily, and the interest credited since the day before.
  */
-export function countDaysUntil(
+export function findForecastDay(
   input: AccrualInput,
   isReached: (balanceCents: number, interestCents: number) => boolean,
-): number | null {
+): ForecastDay | null {
   const account = calculateAccrual(input);
   if (isReached(account.balanceCents, 0)) {
-    return 0;
+    return { dayCount: 0, interestCents: 0 };
   }
 
   // Both offsets reach into the future only while the clock is behind.
@@ -30,17 +37,15 @@ export function countDaysUntil(
       creditAccount(account, input.allowanceAmountCents);
     }
     if (offset >= interestSettledOffset && isReached(account.balanceCents, interestCents)) {
-      return offset;
+      return { dayCount: offset, interestCents };
     }
   }
   return null;
 }
 
-export interface NextCentEstimate {
+export interface NextCentEstimate extends ForecastDay {
   /** The share of a cent earned so far, from 0 to 1. */
   progress: number;
-  /** 1 means tomorrow. */
-  dayCount: number;
 }
 
 /** Returns `null` when the balance earns nothing within the forecast. */
@@ -48,6 +53,6 @@ export function estimateNextCent(input: AccrualInput): NextCentEstimate | null {
   if (input.balanceCents === 0 || input.annualRateBasisPoints === 0) {
     return null;
   }
-  const dayCount = countDaysUntil(input, (_, interestCents) => interestCents > 0);
-  return dayCount === null ? null : { progress: input.interestRemainderMicro / MICRO_PER_CENT, dayCount };
+  const day = findForecastDay(input, (_, interestCents) => interestCents > 0);
+  return day && { ...day, progress: input.interestRemainderMicro / MICRO_PER_CENT };
 }

@@ -1,7 +1,7 @@
 import type { AccrualInput } from './accrual';
 import { addLocalDays } from './dates';
 import { DomainError } from './errors';
-import { countDaysUntil } from './forecast';
+import { findForecastDay } from './forecast';
 import type { Goal, GoalState, LocalDate } from './types';
 
 export const MAX_OPEN_GOALS = 5;
@@ -34,14 +34,17 @@ export function assertGoalTransition(fromState: GoalState, toState: GoalState): 
 
 /** Returns the first date on which the app would show `targetCents`, or `null` beyond 3,650 days. */
 export function estimateGoalDate(input: AccrualInput & { targetCents: number }): LocalDate | null {
-  const dayCount = countDaysUntil(input, (balanceCents) => balanceCents >= input.targetCents);
-  return dayCount === null ? null : addLocalDays(input.today, dayCount);
+  const day = findForecastDay(input, (balanceCents) => balanceCents >= input.targetCents);
+  return day && addLocalDays(input.today, day.dayCount);
 }
 
-/** Returns the lower median, so that one unusually large job does not distort the count. */
+/** Returns the median, so that one unusually large job does not distort the count. */
 export function getTypicalRewardCents(rewardsCents: number[]): number | null {
   const sortedRewards = [...rewardsCents].sort((first, second) => first - second);
-  return sortedRewards[Math.floor((sortedRewards.length - 1) / 2)] ?? null;
+  const middleIndex = (sortedRewards.length - 1) / 2;
+  const lowerCents = sortedRewards[Math.floor(middleIndex)];
+  const upperCents = sortedRewards[Math.ceil(middleIndex)];
+  return lowerCents === undefined || upperCents === undefined ? null : Math.round((lowerCents + upperCents) / 2);
 }
 
 export function calculateGoalProgress(

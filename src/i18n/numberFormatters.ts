@@ -12,7 +12,7 @@ export interface NumberFormatters {
   formatMoney: (amountCents: number) => string;
   /** `+$2.50` or `−$6.00` */
   formatSignedMoney: (amountCents: number) => string;
-  /** `$400` or `$1.5K`, for chart axes. */
+  /** `$1,500` or `$12.5K`, for chart axes. */
   formatCompactMoney: (amountCents: number) => string;
   /** `$9,999.99` or, from 10,000 up, `$12.35K`, for a figure in a narrow space. */
   formatShortMoney: (amountCents: number) => string;
@@ -67,7 +67,7 @@ export function createNumberFormatters(locale: DeviceLocale, currencySymbol: str
     if (units >= 1_000_000) {
       return `${shortFormat.format(units / 1_000_000)}M`;
     }
-    if (units >= 1000) {
+    if (units >= 10_000) {
       return `${shortFormat.format(units / 1000)}K`;
     }
     return Number.isInteger(units) ? shortFormat.format(units) : formatAmount(amountCents);

@@ -16,7 +16,7 @@ interface StackContainerProps {
 export function StackContainer({ initialState, children }: StackContainerProps): ReactElement {
   const theme = useNavigationTheme();
   const { toastStore } = useRuntime();
-  const routeCountRef = useRef(1);
+  const routeCountRef = useRef(initialState?.routes.length ?? 1);
 
   // A toast reports on the screen where it appears, so it must not cover the next one that opens.
   function hideToastOnPush(state: NavigationState | undefined): void {

@@ -2,6 +2,7 @@ import { familyTable, selectFamily } from '@/db/family';
 import { deleteFamilyTables, insertFamilyTables, selectFamilyTables } from '@/db/familyTables';
 import { runTransaction, updateRowById } from '@/db/sql';
 import { assertBackupSize, type Backup, parseBackup, serializeBackup } from '@/domain/backup';
+import type { LocalDate } from '@/domain/types';
 
 import { getTimestamp, getToday, type ServiceContext } from './context';
 import { assertNoFamily } from './family';
@@ -20,10 +21,10 @@ export function exportBackup(context: ServiceContext): Promise<void> {
 }
 
 /** The share sheet does not report a cancel, so the export date is recorded only on the parent's confirmation. */
-export function confirmBackupSaved(context: ServiceContext): void {
+export function confirmBackupSaved(context: ServiceContext, lastExportDate: LocalDate = getToday(context)): void {
   const { database } = context;
   runTransaction(database, () => {
-    updateRowById(database, familyTable, selectFamily(database).id, { lastExportDate: getToday(context) });
+    updateRowById(database, familyTable, selectFamily(database).id, { lastExportDate });
   });
 }
 

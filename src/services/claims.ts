@@ -1,4 +1,4 @@
-import { claimsTable, selectApprovedClaims, selectClaim, selectOpenClaims } from '@/db/claims';
+import { claimsTable, selectApprovedClaims, selectClaim, selectOpenClaims, selectRejectedClaims } from '@/db/claims';
 import { runTransaction, updateRowById } from '@/db/sql';
 import { type Actor, assertClaimTransition, type ClaimDetails } from '@/domain/claims';
 import { findChildClaim } from '@/domain/occurrences';
@@ -20,6 +20,11 @@ export function getClaim(context: ServiceContext, claimId: string): ClaimDetails
 /** Returns the child's unpaid claims by date, followed by the five most recently paid ones. */
 export function listChildClaims({ database }: ServiceContext, childId: string): ClaimDetails[] {
   return [...selectOpenClaims(database, childId), ...selectApprovedClaims(database, childId, RECENT_PAID_CLAIM_COUNT)];
+}
+
+/** Returns every child's rejected claims, oldest first. */
+export function listRejectedClaims(context: ServiceContext): ClaimDetails[] {
+  return selectRejectedClaims(context.database);
 }
 
 /** Returns the claim's id. */

@@ -1,8 +1,9 @@
 import { selectChores } from '@/db/chores';
 import { selectApprovedClaims } from '@/db/claims';
-import { deleteGoalRow, goalsTable, selectOpenGoals } from '@/db/goals';
+import { deleteGoalRow, goalsTable, selectGoalsPurchasedSince, selectOpenGoals } from '@/db/goals';
 import { insertRows, runTransaction, selectRowById, updateRowById } from '@/db/sql';
 import { isChoreExpired } from '@/domain/choreExpiry';
+import { addLocalDays } from '@/domain/dates';
 import { DomainError, InsufficientBalanceError } from '@/domain/errors';
 import {
   assertGoalTransition,
@@ -22,6 +23,7 @@ import { getTimestamp, getToday, type ServiceContext } from './context';
 import { postTransactions } from './posting';
 
 const REWARD_SAMPLE_SIZE = 20;
+const RECENT_PURCHASE_DAYS = 7;
 
 /** Returns the child's latest payments or, before the first one, the rewards of the chores open to the child. */
 function listSampleRewardsCents(context: ServiceContext, childId: string): number[] {
@@ -43,6 +45,11 @@ export function listGoalProgress(context: ServiceContext, childId: string): Goal
   return selectOpenGoals(context.database, childId).map((goal) =>
     calculateGoalProgress(goal, accrualInput, typicalRewardCents),
   );
+}
+
+/** Returns the goals purchased within the last week, newest first. */
+export function listRecentPurchases(context: ServiceContext, childId: string): Goal[] {
+  return selectGoalsPurchasedSince(context.database, childId, addLocalDays(getToday(context), -RECENT_PURCHASE_DAYS));
 }
 
 export function getGoal(context: ServiceContext, goalId: string): Goal {

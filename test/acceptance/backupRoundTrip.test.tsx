@@ -14,12 +14,12 @@ it('check 10: restores identical data after an export and an erase', async () =>
   approveInvoice(context, addInvoice(context, siblingId, { rewardCents: 250 }).claimId);
   clock.advanceDays(1);
   await launchApp(platform);
-  const expectedTables = selectFamilyTables(context.database);
 
   await openSettings();
   await pressButton('Export backup');
   await pressButton('Share backup file');
   await pressButton('Yes, I saved it');
+  const expectedTables = selectFamilyTables(context.database);
 
   await pressButton('Erase all data');
   await pressButton('Erase everything');

@@ -68,10 +68,7 @@ export function TextField({
           submitBehavior="blurAndSubmit"
           textAlignVertical={multiline ? 'top' : 'center'}
           cursorColor={colors.primaryText}
-          className={cx(
-            'min-w-0 flex-1 px-0 py-3 text-input text-foreground outline-none placeholder:text-muted',
-            multiline ? 'min-h-20' : 'min-h-control',
-          )}
+          className="min-h-control min-w-0 flex-1 px-0 py-3 text-input text-foreground outline-none placeholder:text-muted"
           onChange={reportInput}
           onFocus={(event) => {
             setIsFocused(true);

@@ -43,7 +43,8 @@ describe('formatCompactMoney', () => {
   it.each([
     [1050, '$10.50'],
     [40_000, '$400'],
-    [150_000, '$1.5K'],
+    [150_000, '$1,500'],
+    [1_250_000, '$12.5K'],
     [250_000_000, '$2.5M'],
   ])('formats %d cents as %s', (amountCents, expected) => {
     expect(createFormatters().formatCompactMoney(amountCents)).toBe(expected);

@@ -10,6 +10,10 @@ export function useNextCentLabel(nextCent: NextCentEstimate | null): string | nu
   if (nextCent === null) {
     return null;
   }
-  const { dayCount } = nextCent;
-  return t('childHome.nextCent', { count: dayCount, amount: formatMoney(1), duration: formatDuration(dayCount) });
+  const { dayCount, interestCents } = nextCent;
+  return t('childHome.nextCent', {
+    count: dayCount,
+    amount: formatMoney(interestCents),
+    duration: formatDuration(dayCount),
+  });
 }

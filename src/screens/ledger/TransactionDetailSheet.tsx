@@ -65,6 +65,7 @@ export function TransactionDetailSheet({ route }: ScreenProps<'TransactionDetail
         )}
       </ListCard>
       {session.isActive && entry.type === 'chore_payment' && <Notice message={t('ledger.paymentIsFinal')} />}
+      {session.isActive && entry.goalId !== null && <Notice message={t('ledger.purchaseIsFinal')} />}
     </BottomSheet>
   );
 }

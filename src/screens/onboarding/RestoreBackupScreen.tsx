@@ -8,18 +8,15 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import type { Backup } from '@/domain/backup';
-import { deferOperation } from '@/hooks/deferOperation';
 import { useBackInterceptor } from '@/hooks/useBackInterceptor';
-import { useSubmitMutation } from '@/hooks/useServiceMutation';
-import { useShowToast } from '@/hooks/useShowToast';
+import { useImportMutation } from '@/hooks/useImportMutation';
 import { restoreFamily } from '@/services/backup';
 
 export function RestoreBackupScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useShowToast();
   const [backup, setBackup] = useState<Backup | null>(null);
   const [isPinStep, setIsPinStep] = useState(false);
-  const restoration = useSubmitMutation(deferOperation(restoreFamily), () => showToast(t('backup.restored')));
+  const restoration = useImportMutation(restoreFamily);
 
   useBackInterceptor(backup !== null && !isPinStep, () => setBackup(null));
 

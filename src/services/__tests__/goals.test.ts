@@ -14,6 +14,7 @@ import {
   deleteGoal,
   getGoal,
   listGoalProgress,
+  listRecentPurchases,
   requestPurchase,
   updateGoal,
 } from '../goals';
@@ -143,4 +144,30 @@ describe('listGoalProgress', () => {
 
     expect(listGoalProgress(context, childId)).toMatchObject([{ remainingCents: 450, remainingChoreCount: 5 }]);
   });
+});
+
+it('counts chores at the mean of the two middle payments', async () => {
+  const family = await createTestFamily();
+  const saverId = addChild(family.context);
+  approveInvoice(family.context, addInvoice(family.context, saverId, { rewardCents: 50 }).claimId);
+  approveInvoice(family.context, addInvoice(family.context, saverId, { rewardCents: 450 }).claimId);
+
+  createGoal(family.context, saverId, KITE);
+
+  expect(listGoalProgress(family.context, saverId)).toMatchObject([{ remainingCents: 1000, remainingChoreCount: 4 }]);
+});
+
+it.each([
+  [7, ['Kite']],
+  [8, []],
+])('lists the recent purchases %i days after an approval as %j', async (dayCount, expectedNames) => {
+  const family = await createTestFamily();
+  const saverId = addChild(family.context, { startingBalanceCents: 1500 });
+  const goalId = createGoal(family.context, saverId, KITE);
+  requestPurchase(family.context, goalId);
+  approvePurchase(family.context, goalId);
+
+  family.clock.advanceDays(dayCount);
+
+  expect(listRecentPurchases(family.context, saverId).map((goal) => goal.name)).toEqual(expectedNames);
 });

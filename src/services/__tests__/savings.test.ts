@@ -27,7 +27,11 @@ describe('the savings overview', () => {
     const childId = addChild(context, { startingBalanceCents: 1000, annualRateBasisPoints: 500 });
     openAppOn({ context, clock }, '2027-01-11');
 
-    expect(getSavingsOverview(context, childId).nextCent).toEqual({ progress: 0.958902, dayCount: 1 });
+    expect(getSavingsOverview(context, childId).nextCent).toEqual({
+      progress: 0.958902,
+      dayCount: 1,
+      interestCents: 1,
+    });
   });
 
   it("separates this month's interest from the total", () => {

@@ -48,6 +48,12 @@ describe('savings card', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('names the amount of a first interest payment above one cent', async () => {
+    await openChildHome(ONE_DOLLAR_A_DAY);
+
+    expect(screen.getByText('Your next $1.00 arrives tomorrow')).toBeOnTheScreen();
+  });
+
   it('shows the earned share of the next cent', async () => {
     await openChildHome(SMALL_BALANCE, 7);
 

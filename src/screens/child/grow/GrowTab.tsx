@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Toggle } from '@/components/ui/Toggle';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { canDoubleBalance, countDoublingDays, findNoInterestReason } from '@/domain/projection';
 import { useAllowanceLabel } from '@/hooks/useAllowanceLabel';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -44,13 +44,12 @@ export function GrowTab({ overview }: { overview: SavingsOverview }): ReactEleme
       )}
       <ListCard>
         {canIncludeAllowance && (
-          <ListRow
+          <ToggleRow
             leading={<IconTile icon="calendar" tint="info" />}
             title={t('grow.includeAllowance')}
             subtitle={allowanceLabel}
-            trailing={
-              <Toggle label={t('grow.includeAllowance')} value={includesAllowance} onChange={setIncludesAllowance} />
-            }
+            value={includesAllowance}
+            onChange={setIncludesAllowance}
           />
         )}
         <ListRow

@@ -9,6 +9,7 @@ import { childFormSchema, type ChildFormValues, type NewChild } from '@/domain/s
 import type { Child } from '@/domain/types';
 import type { ServiceOperation } from '@/hooks/useServiceMutation';
 
+import { AddAnotherButton } from './AddAnotherButton';
 import { AllowanceFields } from './AllowanceFields';
 import { IdentityFields } from './IdentityFields';
 import { RateField } from './RateField';
@@ -41,6 +42,7 @@ export function ChildForm({ title, savedChild, defaultValues, saveChild, childre
       )}
       <RateField control={control} savedBalanceCents={savedChild?.balanceCents} />
       <AllowanceFields control={control} savedChild={savedChild} />
+      {!savedChild && <AddAnotherButton form={form} />}
       {children}
     </FormScreen>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
-import { Toggle } from '@/components/ui/Toggle';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { isRotationActive, MIN_ROTATION_SIZE } from '@/domain/rotation';
 import { MAX_CLAIMS_PER_OCCURRENCE } from '@/domain/schemas/chore';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
@@ -36,14 +36,15 @@ export function SharingOptions({ control }: { control: ChoreFormControl }): Reac
   return (
     <ListCard>
       {canRotate && (
-        <ListRow
+        <ToggleRow
           title={t('choreEditor.rotation')}
           subtitle={
             isRotation
               ? t('choreEditor.rotationOrder', { names: formatList(namesInTurnOrder, 'and', t) })
               : t('choreEditor.rotationHint')
           }
-          trailing={<Toggle label={t('choreEditor.rotation')} value={isRotation} onChange={setRotation} />}
+          value={isRotation}
+          onChange={setRotation}
         />
       )}
       {!isRotation && (

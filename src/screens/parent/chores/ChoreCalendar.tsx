@@ -32,7 +32,7 @@ export function ChoreCalendar({ selectedDate, onSelectDate }: ChoreCalendarProps
     }
     const childColors = children.filter((child) => marker.childIds.includes(child.id)).map((child) => child.color);
     return {
-      colors: marker.hasSharedChore ? [...childColors, colors.primary] : childColors,
+      colors: marker.hasSharedChore ? [...childColors, colors.foreground] : childColors,
       label: t('chores.choreCount', { count: marker.choreCount }),
     };
   }

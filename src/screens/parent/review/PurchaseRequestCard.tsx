@@ -5,29 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { findBalanceError } from '@/domain/ledger';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { joinDetails } from '@/i18n/formatList';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import { approvePurchase } from '@/services/goals';
 import type { PurchaseRequest } from '@/services/review';
 
 import { DecisionCard } from './DecisionCard';
 
 interface PurchaseRequestCardProps {
   request: PurchaseRequest;
-  onApproved: (message: string) => void;
+  onApprove: () => void;
 }
 
-export function PurchaseRequestCard({ request, onApproved }: PurchaseRequestCardProps): ReactElement {
+export function PurchaseRequestCard({ request, onApprove }: PurchaseRequestCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { child, priceCents } = request;
   const balanceError = findBalanceError(child.balanceCents, -priceCents);
-  const approval = useServiceMutation(approvePurchase, {
-    once: true,
-    onSuccess: () => onApproved(t('review.purchased', { name: child.name, goal: request.name })),
-  });
 
   return (
     <DecisionCard
@@ -39,7 +33,7 @@ export function PurchaseRequestCard({ request, onApproved }: PurchaseRequestCard
       refuseLabel={t('review.decline.action')}
       approveDisabled={Boolean(balanceError)}
       onRefuse={() => navigation.navigate('DeclinePurchase', { goalId: request.id })}
-      onApprove={() => approval.mutate(request.id)}
+      onApprove={onApprove}
     >
       {balanceError ? (
         <Notice tint="danger" message={getErrorMessage(balanceError, t, formatters)} />

@@ -6,19 +6,21 @@ import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useListContentStyle } from '@/components/ui/ScrollInsetContext';
 import { useToday } from '@/hooks/useToday';
-import type { ReviewQueue } from '@/services/review';
+import type { PurchaseRequest, ReviewQueue } from '@/services/review';
 
 import { InvoiceCard } from './InvoiceCard';
 import { PurchaseRequestCard } from './PurchaseRequestCard';
+import { RejectedClaimsSection } from './RejectedClaimsSection';
 
 const CARD_GAP = 12;
 
 interface ReviewListProps {
   queue: ReviewQueue;
   onApproved: (message: string) => void;
+  onApprovePurchase: (request: PurchaseRequest) => void;
 }
 
-export function ReviewList({ queue, onApproved }: ReviewListProps): ReactElement {
+export function ReviewList({ queue, onApproved, onApprovePurchase }: ReviewListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -31,11 +33,12 @@ export function ReviewList({ queue, onApproved }: ReviewListProps): ReactElement
       contentContainerStyle={{ ...contentStyle, gap: CARD_GAP }}
       renderItem={({ item }) =>
         'priceCents' in item ? (
-          <PurchaseRequestCard request={item} onApproved={onApproved} />
+          <PurchaseRequestCard request={item} onApprove={() => onApprovePurchase(item)} />
         ) : (
           <InvoiceCard invoice={item} onApproved={onApproved} />
         )
       }
+      ListFooterComponent={<RejectedClaimsSection />}
       ListEmptyComponent={
         <EmptyState
           title={t('review.empty.title')}

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,9 +10,10 @@ import { Confetti } from '@/components/ui/Confetti';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServiceQuery } from '@/hooks/useServiceQuery';
 import { useShowToast } from '@/hooks/useShowToast';
-import { getReviewQueue } from '@/services/review';
+import { getReviewQueue, type PurchaseRequest } from '@/services/review';
 
 import { ApproveAllDialog } from './ApproveAllDialog';
+import { ApprovePurchaseDialog } from './ApprovePurchaseDialog';
 import { ReviewList } from './ReviewList';
 import { useTouchSuppression } from './useTouchSuppression';
 
@@ -21,15 +23,26 @@ export function ReviewScreen(): ReactElement {
   const showToast = useShowToast();
   const queue = useServiceQuery(getReviewQueue);
   const { isSuppressed, suppressTouches } = useTouchSuppression();
-  const [isConfirmingAll, setIsConfirmingAll] = useState(false);
+  const [pendingApproval, setPendingApproval] = useState<PurchaseRequest | 'allInvoices' | null>(null);
   const [approvalCount, setApprovalCount] = useState(0);
+
+  // The second tap of a double tap on the previous screen or sheet could land on Approve.
+  useFocusEffect(suppressTouches);
 
   function handleApproved(message: string): void {
     // The next card moves under the finger, where the second tap of a double tap would approve it too.
     suppressTouches();
-    setIsConfirmingAll(false);
+    setPendingApproval(null);
     setApprovalCount((count) => count + 1);
     showToast(message);
+  }
+
+  function renderDialog(): ReactElement | null {
+    const dialogProps = { onApproved: handleApproved, onCancel: (): void => setPendingApproval(null) };
+    if (pendingApproval === 'allInvoices') {
+      return <ApproveAllDialog queue={queue} {...dialogProps} />;
+    }
+    return pendingApproval && <ApprovePurchaseDialog request={pendingApproval} {...dialogProps} />;
   }
 
   return (
@@ -40,17 +53,13 @@ export function ReviewScreen(): ReactElement {
         queue.invoices.length > 1 && (
           <Button
             label={t('review.approveAll.action', { amount: formatMoney(queue.invoiceTotalCents) })}
-            onPress={() => setIsConfirmingAll(true)}
+            onPress={() => setPendingApproval('allInvoices')}
           />
         )
       }
-      dialog={
-        isConfirmingAll && (
-          <ApproveAllDialog queue={queue} onApproved={handleApproved} onCancel={() => setIsConfirmingAll(false)} />
-        )
-      }
+      dialog={renderDialog()}
     >
-      <ReviewList queue={queue} onApproved={handleApproved} />
+      <ReviewList queue={queue} onApprovePurchase={setPendingApproval} onApproved={handleApproved} />
       {approvalCount > 0 && <Confetti key={approvalCount} />}
       {isSuppressed && <View collapsable={false} className="absolute inset-0" />}
     </Screen>

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** `isSuppressed` stays true for the length of a double tap after `suppressTouches` is called. */
 export function useTouchSuppression(): { isSuppressed: boolean; suppressTouches: () => void } {
   const [isSuppressed, setIsSuppressed] = useState(false);
+  const suppressTouches = useCallback(() => setIsSuppressed(true), []);
 
   useEffect(() => {
     if (!isSuppressed) {
@@ -14,5 +15,5 @@ export function useTouchSuppression(): { isSuppressed: boolean; suppressTouches:
     return () => clearTimeout(timeoutId);
   }, [isSuppressed]);
 
-  return { isSuppressed, suppressTouches: () => setIsSuppressed(true) };
+  return { isSuppressed, suppressTouches };
 }

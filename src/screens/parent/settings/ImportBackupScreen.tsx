@@ -9,22 +9,16 @@ import { Screen } from '@/components/layout/Screen';
 import { Notice } from '@/components/ui/Notice';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import type { Backup } from '@/domain/backup';
-import { deferOperation } from '@/hooks/deferOperation';
 import { useBackInterceptor } from '@/hooks/useBackInterceptor';
-import { useSubmitMutation } from '@/hooks/useServiceMutation';
-import { useShowToast } from '@/hooks/useShowToast';
+import { useImportMutation } from '@/hooks/useImportMutation';
 import type { ScreenProps } from '@/navigation/types';
 import { importBackup } from '@/services/backup';
 
 export function ImportBackupScreen({ navigation }: ScreenProps<'ImportBackup'>): ReactElement {
   const { t } = useTranslation();
-  const showToast = useShowToast();
   const [backup, setBackup] = useState<Backup | null>(null);
   const [isPinStep, setIsPinStep] = useState(false);
-  const replacement = useSubmitMutation(deferOperation(importBackup), () => {
-    navigation.popTo('ProfilePicker');
-    showToast(t('backup.restored'));
-  });
+  const replacement = useImportMutation(importBackup, () => navigation.popTo('ProfilePicker'));
   const title = t('backup.import.title');
 
   useBackInterceptor(backup !== null, () => (isPinStep ? setIsPinStep(false) : setBackup(null)));

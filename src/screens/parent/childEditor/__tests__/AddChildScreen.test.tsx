@@ -40,6 +40,17 @@ it('saves every field, with decimal commas', async () => {
   });
 });
 
+it('adds two children without leaving the form', async () => {
+  const { context } = await openAddChild();
+
+  await fillField('Name', 'Leo');
+  await pressButton('Save and add another');
+  await fillField('Name', 'Zoe');
+  await pressButton('Save');
+
+  expect(listChildren(context).map((child) => child.name)).toEqual(['Mia', 'Leo', 'Zoe']);
+});
+
 it('preselects an avatar and a color that no sibling has', async () => {
   await openAddChild();
 

@@ -39,6 +39,25 @@ describe('new chore', () => {
     expect(getControl('button', 'Brush the cat, Any child, $3.75')).toBeOnTheScreen();
   });
 
+  it('gives each child a spot in a personal suggestion', async () => {
+    const { context } = await openNewChore();
+
+    await selectOption('Make your bed');
+    await pressButton('Save');
+
+    expect(listChores(context)).toMatchObject([{ maxClaims: 2 }]);
+  });
+
+  it('turns on rotation when its label is pressed', async () => {
+    await openNewChore();
+    await selectOption('Daily');
+
+    fireEvent.press(screen.getByText('Take turns'));
+    await waitUntilIdle();
+
+    expect(getControl('switch', 'Take turns')).toBeChecked();
+  });
+
   it.each([
     { label: 'Title', text: ' ', message: 'Give the chore a title' },
     { label: 'Reward', text: '0', message: 'Type an amount above zero' },
@@ -115,6 +134,7 @@ describe('new chore', () => {
 
     await pressControl('checkbox', 'Mia');
     await pressControl('checkbox', 'Leo');
+    await pressButton('Decrease Spots each time');
 
     expect(screen.getByText(/^Every day, Mia or Leo can earn \$0\.25, whoever claims it first\./)).toBeOnTheScreen();
   });

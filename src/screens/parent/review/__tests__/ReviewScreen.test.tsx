@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteChild, listChildren } from '@/services/children';
 import { updateChore } from '@/services/chores';
-import { claimChore, getClaim, submitInvoice } from '@/services/claims';
+import { claimChore, getClaim, rejectInvoice, submitInvoice } from '@/services/claims';
 import type { ServiceContext } from '@/services/context';
 import { createGoal, getGoal, requestPurchase } from '@/services/goals';
 import {
@@ -112,6 +112,32 @@ describe('invoices', () => {
     expect(listChildren(context).map((child) => child.balanceCents)).toEqual([250, 100]);
   });
 
+  it('warns when Approve all includes a chore that is not due', async () => {
+    const { platform, context } = await createTestFamily();
+    const childId = addChild(context);
+    const choreId = addChore(context, { startDate: '2027-01-05' });
+    submitInvoice(context, claimChore(context, childId, { choreId, occurrenceDate: '2027-01-05' }), '');
+    addInvoice(context, childId);
+    await openReview(platform);
+
+    await pressButton('Approve all · $5.00');
+
+    expect(screen.getByText(/although 1 chore isn't due yet/)).toBeOnTheScreen();
+  });
+
+  it('lets the parent cancel a rejected claim', async () => {
+    const { platform, context } = await createTestFamily();
+    const { claimId } = addInvoice(context, addChild(context));
+    rejectInvoice(context, claimId, '');
+    await openReview(platform);
+
+    await pressButton(/Walk the dog/);
+    await pressButton("Cancel Mia's claim");
+    await pressButton('Cancel claim');
+
+    expect(getClaim(context, claimId).state).toBe('cancelled');
+  });
+
   it('drops the invoice of a deleted child', async () => {
     const { platform, context } = await createTestFamily();
     addChild(context);
@@ -177,6 +203,7 @@ describe('purchase requests', () => {
     await openReview(platform);
 
     await pressButton('Approve Kite for Mia');
+    await pressButton('Withdraw $8.00');
 
     expect(listLedgerRows(context, childId).at(-1)).toEqual(['2027-01-04', 'withdrawal', -800]);
   });
