@@ -69,6 +69,8 @@ test('editor', async ({ page, captureScreenshot, setFaults }) => {
   await setFaults(['databaseWrite']);
   await pressButton(page, 'Save');
   await getVisibleText(page, "Couldn't save, try again").waitFor();
+  await pressButton(page, 'Decrease Spots each time');
+  await pressButton(page, 'Decrease Spots each time');
   await scrollToText(page, /claims it first/, 'center');
   await captureScreenshot('chore-editor-error');
 });

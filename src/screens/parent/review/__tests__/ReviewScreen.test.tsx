@@ -132,7 +132,7 @@ describe('invoices', () => {
     await openReview(platform);
 
     await pressButton(/Walk the dog/);
-    await pressButton("Cancel Mia's claim");
+    await pressButton('Cancel claim for Mia');
     await pressButton('Cancel claim');
 
     expect(getClaim(context, claimId).state).toBe('cancelled');
