@@ -25,4 +25,6 @@ export function prepareDatabase(database: Database): void {
   database.execSync('PRAGMA foreign_keys = ON');
   // Recomputing balances scans an index that outgrows the default 2 MB page cache within ten years.
   database.execSync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
+  // A multi-row insert otherwise writes its statement journal to a temporary file.
+  database.execSync('PRAGMA temp_store = MEMORY');
 }

@@ -1,37 +1,28 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { childColors, mascotColors } from '@/theme/colors';
+import { ConfettiLayer, type ConfettiLayerProps } from './ConfettiLayer';
 
-import { ConfettiParticle } from './ConfettiParticle';
-
-const [pink, purple, blue] = childColors;
-const palette = [pink.hex, mascotColors.largeLeaf, purple.hex, mascotColors.coinRim, blue.hex];
-const particleColors = Array.from({ length: 5 }, () => palette).flat();
-
-// The modular steps scatter adjacent particles without a random source.
-const particles = particleColors.map((color, index) => ({
-  color,
-  leftPercent: ((index + 0.5) / particleColors.length) * 100,
-  delayMs: (index * 173) % 400,
-  fallDistance: 70 + ((index * 97) % 250),
-  rotationDegrees: ((index * 251) % 720) - 360,
-}));
+/** Particles move in layers, because each animated view is slow to mount. */
+const LAYERS: ConfettiLayerProps[] = [
+  { delayMs: 0, fallDistance: 260, driftDistance: 18, offsetPercent: 3 },
+  { delayMs: 100, fallDistance: 190, driftDistance: -22, offsetPercent: 33 },
+  { delayMs: 220, fallDistance: 130, driftDistance: 12, offsetPercent: 68 },
+  { delayMs: 340, fallDistance: 70, driftDistance: -14, offsetPercent: 97 },
+];
 
 /** Falls once from the top of its parent on mount. Change its `key` to replay it. */
 export function Confetti(): ReactElement | null {
   const isMotionReduced = useReducedMotion();
-  // Mounting the particles in a second render keeps their cost out of the tap that shows them.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isMotionReduced || isFirstRender) {
+  if (isMotionReduced) {
     return null;
   }
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      {particles.map((particle) => (
-        <ConfettiParticle key={particle.leftPercent} {...particle} />
+      {LAYERS.map((layer) => (
+        <ConfettiLayer key={layer.delayMs} {...layer} />
       ))}
     </View>
   );
