@@ -57,3 +57,10 @@ export function findBalanceError(balanceCents: number, changeCents: number): Dom
   }
   return null;
 }
+
+export function assertBalanceChange(balanceCents: number, changeCents: number): void {
+  const balanceError = findBalanceError(balanceCents, changeCents);
+  if (balanceError) {
+    throw balanceError;
+  }
+}

@@ -67,7 +67,7 @@ export function createNumberFormatters(locale: DeviceLocale, currencySymbol: str
     if (units >= 1_000_000) {
       return `${shortFormat.format(units / 1_000_000)}M`;
     }
-    if (units >= 10_000) {
+    if (amountCents >= MIN_ABBREVIATED_CENTS) {
       return `${shortFormat.format(units / 1000)}K`;
     }
     return Number.isInteger(units) ? shortFormat.format(units) : formatAmount(amountCents);

@@ -4,7 +4,7 @@ import { deleteGoalRow, goalsTable, selectGoalsPurchasedSince, selectOpenGoals }
 import { insertRows, runTransaction, selectRowById, updateRowById } from '@/db/sql';
 import { isChoreExpired } from '@/domain/choreExpiry';
 import { addLocalDays } from '@/domain/dates';
-import { DomainError, InsufficientBalanceError } from '@/domain/errors';
+import { DomainError } from '@/domain/errors';
 import {
   assertGoalTransition,
   calculateGoalProgress,
@@ -12,6 +12,7 @@ import {
   type GoalProgress,
   MAX_OPEN_GOALS,
 } from '@/domain/goals';
+import { assertBalanceChange } from '@/domain/ledger';
 import { type GoalInput, goalInputSchema } from '@/domain/schemas/goal';
 import { reasonSchema } from '@/domain/schemas/notes';
 import { parseInput } from '@/domain/schemas/parseInput';
@@ -105,11 +106,7 @@ export function requestPurchase(context: ServiceContext, goalId: string): void {
   runLedgerTransaction(context, () => {
     const goal = getGoal(context, goalId);
     transitionGoal(context, goal, { state: 'requested' });
-
-    const { balanceCents } = getChild(context, goal.childId);
-    if (goal.priceCents > balanceCents) {
-      throw new InsufficientBalanceError(goal.priceCents, balanceCents);
-    }
+    assertBalanceChange(getChild(context, goal.childId).balanceCents, -goal.priceCents);
   });
 }
 

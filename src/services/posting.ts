@@ -2,7 +2,7 @@ import { childrenTable, recomputeBalance } from '@/db/children';
 import { insertRows, selectRowById } from '@/db/sql';
 import { selectLastSequence, transactionsTable } from '@/db/transactions';
 import { sumValues } from '@/domain/collections';
-import { findBalanceError } from '@/domain/ledger';
+import { assertBalanceChange } from '@/domain/ledger';
 import type { Transaction } from '@/domain/types';
 
 import { getTimestamp, getToday, type ServiceContext } from './context';
@@ -23,10 +23,7 @@ export function postTransactions(context: ServiceContext, childId: string, posti
   const { database } = context;
   const { balanceCents } = selectRowById(database, childrenTable, childId);
   const changeCents = sumValues(postings, (posting) => posting.amountCents);
-  const balanceError = findBalanceError(balanceCents, changeCents);
-  if (balanceError) {
-    throw balanceError;
-  }
+  assertBalanceChange(balanceCents, changeCents);
 
   const firstSequence = selectLastSequence(database, childId) + 1;
   const today = getToday(context);
