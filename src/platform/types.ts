@@ -40,7 +40,7 @@ export interface Files {
   shareFile(file: ExportFile): Promise<void>;
   /** Opens the document picker. Resolves to `null` when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes the copies that `shareFile` and `pickFile` leave in the cache. */
+  /** Deletes the copies that `shareFile` and `pickFile` leave in the cache. Never throws: the next call retries. */
   deleteCachedFiles(): void;
 }
 

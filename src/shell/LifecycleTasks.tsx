@@ -27,11 +27,8 @@ function useAccrualSchedule(lastAccrualDate: LocalDate | undefined): void {
 
 /** A share target can read its file long after the sheet closes, so cached files are deleted on the next launch. */
 function useCacheCleanup(): void {
-  // A failure needs no message, because the next launch tries again.
-  const { mutate: startCleanup } = useServiceMutation(({ files }) => files.deleteCachedFiles(), {
-    errorDisplay: 'inline',
-  });
-  useEffect(() => startCleanup(), [startCleanup]);
+  const { files } = useRuntime().serviceContext;
+  useEffect(() => files.deleteCachedFiles(), [files]);
 }
 
 export function LifecycleTasks({ lastAccrualDate }: { lastAccrualDate: LocalDate | undefined }): null {

@@ -31,8 +31,8 @@ async function pickFile(): Promise<PickedFile | null> {
 
 function deleteCachedFiles(): void {
   for (const directoryName of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
-    const directory = new Directory(Paths.cache, directoryName);
     try {
+      const directory = new Directory(Paths.cache, directoryName);
       if (directory.exists) {
         directory.delete();
       }
