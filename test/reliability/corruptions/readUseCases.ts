@@ -1,11 +1,11 @@
 import { en } from '@/i18n/locales/en';
 import { getChild, listChildren } from '@/services/children';
-import { getChore, listChores } from '@/services/chores';
-import { getClaim, listChildClaims } from '@/services/claims';
+import { getChore, listChores, listUnassignedChores } from '@/services/chores';
+import { getClaim, listChildClaims, listRejectedClaims } from '@/services/claims';
 import { getToday, type ServiceContext } from '@/services/context';
 import { getDashboard } from '@/services/dashboard';
 import { findFamily, getFamily } from '@/services/family';
-import { getGoal, listGoalProgress } from '@/services/goals';
+import { getGoal, listGoalProgress, listRecentPurchases } from '@/services/goals';
 import { getLedgerEntry, getLedgerPage, listInterestDays } from '@/services/ledger';
 import {
   getCalendarMarkers,
@@ -36,6 +36,7 @@ function readChild(context: ServiceContext, childId: string): unknown[] {
     listClaimableOccurrences(context, childId),
     listChildClaims(context, childId).map((claim) => getClaim(context, claim.id)),
     listGoalProgress(context, childId).map((progress) => [progress, getGoal(context, progress.goal.id)]),
+    listRecentPurchases(context, childId),
     readLedgerMonths(context, childId, null),
   ];
 }
@@ -52,6 +53,8 @@ export async function runReadUseCases(context: ServiceContext): Promise<unknown[
     getFamily(context),
     getDashboard(context),
     getReviewQueue(context),
+    listRejectedClaims(context),
+    listUnassignedChores(context),
     listDayOccurrences(context, today),
     getCalendarMarkers(context, today.slice(0, 7)),
     children.map((child) => readChild(context, child.id)),
